@@ -1,0 +1,10 @@
+import * as SecureStore from 'expo-secure-store';
+
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+/** Each method is asynchronous. A `key` may hold only letters, digits, ".", "-" and "_". */
+export const secureStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};
