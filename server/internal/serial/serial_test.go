@@ -39,7 +39,7 @@ func TestNormalizeIsIdempotent(t *testing.T) {
 }
 
 func TestNormalizeDoesNotAllocateForNormalizedText(t *testing.T) {
-	allocationCount := testing.AllocsPerRun(100, func() { serial.Normalize("AB6307042417529") })
+	allocationCount := testing.AllocsPerRun(100, func() { _ = serial.Normalize("AB6307042417529") })
 
 	assert.Zero(t, allocationCount)
 }
