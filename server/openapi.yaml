@@ -6,6 +6,7 @@ info:
     An error is `{code, message, ...details}` and a list is `{items, nextCursor}`.
     The client generates each record's id. Repeating a create returns the stored record.
     Another dealer's record gets the same 404 as one that does not exist.
+    An operation marked `x-file-transfer` has a larger body limit and a longer timeout.
 security:
   - installerToken: []
 
@@ -295,7 +296,6 @@ paths:
       tags: [fleet]
       summary: Show the set-password page
       security: []
-      x-handler-validates: true
       responses:
         default: { $ref: '#/components/responses/Page' }
     post:
@@ -303,7 +303,6 @@ paths:
       tags: [fleet]
       summary: Set the customer's password
       security: []
-      x-handler-validates: true
       requestBody:
         required: true
         content:
@@ -428,8 +427,7 @@ paths:
       operationId: createDocument
       tags: [documents]
       summary: Upload a vehicle document
-      x-handler-validates: true
-      x-max-body-bytes: 11534336
+      x-file-transfer: true
       requestBody:
         required: true
         content:
@@ -490,6 +488,7 @@ paths:
       operationId: getDocumentFile
       tags: [documents]
       summary: Download a document
+      x-file-transfer: true
       responses:
         '200': { $ref: '#/components/responses/File' }
         default: { $ref: '#/components/responses/Error' }
@@ -679,8 +678,6 @@ paths:
       tags: [telemetry]
       summary: Store up to 1,000 reports
       security: [{ ingestKey: [] }]
-      x-handler-validates: true
-      x-max-body-bytes: 4194304
       requestBody:
         required: true
         content:
@@ -702,7 +699,6 @@ paths:
       tags: [telemetry]
       summary: Store one position, as Traccar's `forward.type=json` sends it
       security: [{ ingestKey: [] }]
-      x-handler-validates: true
       requestBody:
         required: true
         content:
@@ -808,8 +804,7 @@ paths:
       operationId: createInstallPhoto
       tags: [checks]
       summary: Upload an install photo, which replaces an earlier one of its kind
-      x-handler-validates: true
-      x-max-body-bytes: 11534336
+      x-file-transfer: true
       requestBody:
         required: true
         content:
@@ -845,6 +840,7 @@ paths:
       operationId: getInstallPhotoFile
       tags: [checks]
       summary: Download an install photo
+      x-file-transfer: true
       responses:
         '200': { $ref: '#/components/responses/File' }
         default: { $ref: '#/components/responses/Error' }
@@ -869,6 +865,7 @@ paths:
       operationId: getCertificate
       tags: [checks]
       summary: Download a passed check's one-page PDF
+      x-file-transfer: true
       parameters:
         - $ref: '#/components/parameters/TimeZone'
       responses:

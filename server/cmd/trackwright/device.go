@@ -1,0 +1,54 @@
+package main
+
+import (
+	"fmt"
+	"os"
+
+	"github.com/google/uuid"
+	"github.com/spf13/cobra"
+
+	"trackwright/internal/database"
+	"trackwright/internal/stock"
+	"trackwright/internal/stockfile"
+)
+
+func newDeviceCommand() *cobra.Command {
+	return newCommandGroup("device", "Manage devices", newDeviceImportCommand())
+}
+
+func newDeviceImportCommand() *cobra.Command {
+	var dealerID uuid.UUID
+	var isDryRun bool
+	command := newDatabaseCommand("import FILE", "Add a CSV or XLSX stock list to a dealer", func(command *cobra.Command, db *database.DB) error {
+		counts, err := importFile(command, db, dealerID, isDryRun)
+		if err != nil {
+			return fmt.Errorf("nothing was imported:\n%w", err)
+		}
+		fmt.Fprintf(command.OutOrStdout(), "%d added, %d updated, %d unchanged\n", counts.Added, counts.Updated, counts.Unchanged)
+		if isDryRun {
+			fmt.Fprintln(command.OutOrStdout(), "Dry run: nothing was stored.")
+		}
+		return nil
+	})
+	command.Args = cobra.ExactArgs(1)
+	addRequiredID(command, &dealerID, "dealer", "the dealer's `ID`")
+	command.Flags().BoolVar(&isDryRun, "dry-run", false, "check every row and store nothing")
+	return command
+}
+
+func importFile(command *cobra.Command, db *database.DB, dealerID uuid.UUID, isDryRun bool) (stock.ImportCounts, error) {
+	path := command.Flags().Arg(0)
+	content, err := os.ReadFile(path)
+	if err != nil {
+		return stock.ImportCounts{}, err
+	}
+	rows, err := stockfile.Read(path, content)
+	if err != nil {
+		return stock.ImportCounts{}, err
+	}
+	service := stock.Service{DB: db}
+	return service.Import(command.Context(), dealerID, rows, stock.ImportOptions{
+		DryRun:     isDryRun,
+		OnProgress: func(rowCount int) { command.PrintErrf("%d of %d rows\n", rowCount, len(rows)) },
+	})
+}

@@ -1,0 +1,107 @@
+// Package database owns the connection pool, transactions and migrations.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"trackwright/internal/database/dbgen"
+)
+
+const (
+	defaultPoolSize = 16
+	connectTimeout  = 5 * time.Second
+)
+
+// DB is a pool that is reached only with or without the row policies, never by accident.
+type DB struct {
+	pool        *pgxpool.Pool
+	jobInserter *river.Client[pgx.Tx]
+}
+
+// Open connects to the database at url.
+func Open(ctx context.Context, url string) (*DB, error) {
+	config, err := pgxpool.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(url, "pool_max_conns") {
+		config.MaxConns = defaultPoolSize
+	}
+	config.ConnConfig.ConnectTimeout = connectTimeout
+	// Compiling a plan takes longer than any of this server's queries.
+	config.ConnConfig.RuntimeParams["jit"] = "off"
+
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, err
+	}
+	db := &DB{pool: pool}
+	db.jobInserter, err = db.NewJobClient(&river.Config{})
+	if err := errors.Join(err, pool.Ping(ctx)); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	return db, nil
+}
+
+// Close waits for running queries and closes the pool.
+func (db *DB) Close() { db.pool.Close() }
+
+// Ping checks that the database answers.
+func (db *DB) Ping(ctx context.Context) error { return db.pool.Ping(ctx) }
+
+// PoolStats returns the pool's counters.
+func (db *DB) PoolStats() *pgxpool.Stat { return db.pool.Stat() }
+
+// Connect opens a connection outside the pool, for a listener or a session lock.
+func (db *DB) Connect(ctx context.Context) (*pgx.Conn, error) {
+	return pgx.ConnectConfig(ctx, db.pool.Config().ConnConfig)
+}
+
+// NewJobClient returns a River client on this database.
+func (db *DB) NewJobClient(config *river.Config) (*river.Client[pgx.Tx], error) {
+	return river.NewClient(riverpgxv5.New(db.pool), config)
+}
+
+// SystemQueries runs single statements that see every dealer's rows.
+func (db *DB) SystemQueries() *dbgen.Queries { return dbgen.New(db.pool) }
+
+// WithSystemTx runs work in a transaction that sees every dealer's rows.
+func (db *DB) WithSystemTx(ctx context.Context, work func(*Tx) error) error {
+	return db.runTx(ctx, pgx.TxOptions{}, work)
+}
+
+// WithDealerTx runs work in a transaction that the row policies restrict to one dealer.
+func (db *DB) WithDealerTx(ctx context.Context, dealerID uuid.UUID, work func(*Tx) error) error {
+	// SET takes no parameters. A UUID's text is only hexadecimal digits and dashes.
+	beginQuery := fmt.Sprintf("BEGIN; %s; SET LOCAL app.dealer_id = '%s'", setTenantRole, dealerID)
+	return db.runTx(ctx, pgx.TxOptions{BeginQuery: beginQuery}, work)
+}
+
+// QueryAsDealer is WithDealerTx for work that has a result.
+func QueryAsDealer[Result any](
+	ctx context.Context, db *DB, dealerID uuid.UUID, work func(*Tx) (Result, error),
+) (Result, error) {
+	var result Result
+	err := db.WithDealerTx(ctx, dealerID, func(tx *Tx) (err error) {
+		result, err = work(tx)
+		return err
+	})
+	return result, err
+}
+
+func (db *DB) runTx(ctx context.Context, options pgx.TxOptions, work func(*Tx) error) error {
+	return pgx.BeginTxFunc(ctx, db.pool, options, func(tx pgx.Tx) error {
+		return work(&Tx{Queries: dbgen.New(tx), SQL: tx, jobInserter: db.jobInserter})
+	})
+}

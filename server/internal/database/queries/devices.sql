@@ -1,0 +1,68 @@
+-- name: GetDevices :many
+-- Keeps the order of ids.
+SELECT * FROM devices WHERE id = ANY(@ids::uuid[]) ORDER BY array_position(@ids, id);
+
+-- name: GetDeviceByIdentifier :one
+SELECT d.* FROM device_identifiers i
+JOIN devices d ON (d.dealer_id, d.id) = (i.dealer_id, i.device_id)
+WHERE i.identifier = $1;
+
+-- name: GetLastContacts :many
+SELECT requested.id::uuid AS device_id, latest.received_at
+FROM unnest(@device_ids::uuid[]) AS requested (id)
+CROSS JOIN LATERAL (
+    SELECT c.received_at FROM device_contacts c WHERE c.device_id = requested.id
+    ORDER BY c.received_at DESC LIMIT 1
+) latest;
+
+-- name: LockDevices :exec
+SELECT 1 FROM devices WHERE id = ANY(@ids::uuid[]) ORDER BY id FOR NO KEY UPDATE;
+
+-- name: ListDeviceIDs :many
+SELECT id FROM devices WHERE serial > @after_serial ORDER BY serial LIMIT @row_limit::integer;
+
+-- name: ListDeviceIDsByStatus :many
+SELECT id FROM devices WHERE status = @status AND serial > @after_serial
+ORDER BY serial LIMIT @row_limit::integer;
+
+-- name: SearchDeviceIDsBySuffix :many
+-- '~' sorts after every letter and digit.
+WITH matches AS MATERIALIZED (
+    SELECT d.id, d.serial, d.status FROM devices d
+    WHERE d.reversed_serial >= reverse(@suffix::text) AND d.reversed_serial < reverse(@suffix) || '~'
+    UNION
+    SELECT d.id, d.serial, d.status FROM devices d
+    WHERE d.reversed_registration >= reverse(@suffix)
+        AND d.reversed_registration < reverse(@suffix) || '~'
+)
+SELECT id FROM matches
+WHERE serial > @after_serial::text AND @status::text IN ('', status)
+ORDER BY serial LIMIT @row_limit::integer;
+
+-- name: SearchDeviceIDs :many
+SELECT id FROM devices
+WHERE serial > @after_serial AND @status::text IN ('', status)
+    AND (strpos(serial, @search::text) > 0 OR strpos(registration, @search) > 0
+        OR strpos(tracker_id, @search) > 0)
+ORDER BY serial LIMIT @row_limit::integer;
+
+-- name: ListUncheckedDevices :many
+SELECT device_id, started_at FROM mappings
+WHERE ended_at IS NULL AND NOT install_check_passed
+    AND (started_at, device_id) < (@before_time::timestamptz, @before_id::uuid)
+ORDER BY started_at DESC, device_id DESC LIMIT @row_limit::integer;
+
+-- name: ListSilentDevices :many
+SELECT m.device_id, m.contact_lower_bound FROM mappings m
+WHERE m.ended_at IS NULL AND m.contact_lower_bound < @silent_since
+    AND NOT EXISTS (
+        SELECT 1 FROM device_contacts c
+        WHERE c.device_id = m.device_id AND c.received_at >= @silent_since)
+    AND (m.contact_lower_bound, m.device_id) < (@before_time::timestamptz, @before_id::uuid)
+ORDER BY m.contact_lower_bound DESC, m.device_id DESC LIMIT @row_limit::integer;
+
+-- name: SetDeviceStatus :exec
+UPDATE devices SET status = $2, registration = $3 WHERE id = $1;
+
+-- name: SetCheckWindowStart :exec
+UPDATE devices SET check_window_started_at = $2 WHERE id = $1;

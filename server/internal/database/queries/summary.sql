@@ -1,0 +1,28 @@
+-- name: CountDevices :one
+SELECT count(*) FILTER (WHERE status = 'unassigned')::integer AS unassigned,
+    count(*) FILTER (WHERE status = 'installed')::integer AS installed,
+    count(*) FILTER (WHERE status = 'in_service')::integer AS in_service,
+    count(*) FILTER (WHERE status = 'retired')::integer AS retired
+FROM devices;
+
+-- name: CountAttentionItems :one
+SELECT
+    (SELECT count(*) FROM customers c WHERE c.deleted_at IS NULL)::integer AS customer_count,
+    (SELECT count(*) FROM mappings m WHERE m.ended_at IS NULL AND NOT m.install_check_passed)::integer
+        AS unchecked_count,
+    (SELECT count(*) FROM mappings m
+        WHERE m.ended_at IS NULL AND m.contact_lower_bound < @silent_since AND NOT EXISTS (
+            SELECT 1 FROM device_contacts c
+            WHERE c.device_id = m.device_id AND c.received_at >= @silent_since))::integer
+        AS silent_count,
+    (SELECT count(*) FROM vehicle_documents d
+        WHERE d.raises_reminders AND d.expires_on <= @due_by::date)::integer AS renewal_count;
+
+-- name: GetNewestUncheckedRegistration :one
+SELECT v.registration FROM mappings m
+JOIN vehicles v ON (v.dealer_id, v.id) = (m.dealer_id, m.vehicle_id)
+WHERE m.ended_at IS NULL AND NOT m.install_check_passed
+ORDER BY m.started_at DESC LIMIT 1;
+
+-- name: GetOldestTicketTime :one
+SELECT opened_at FROM service_tickets WHERE closed_at IS NULL ORDER BY opened_at LIMIT 1;

@@ -1,0 +1,103 @@
+package httpapi
+
+import (
+	"context"
+	"net/http"
+	"sync"
+	"time"
+
+	"github.com/go-chi/chi/v5"
+	"github.com/goccy/go-json"
+	"github.com/gorilla/websocket"
+
+	"trackwright/internal/api"
+	"trackwright/internal/apperror"
+)
+
+const (
+	bearerSubprotocol    = "bearer"
+	closeSessionEnded    = 4401
+	socketWriteTimeout   = 30 * time.Second
+	maxClientMessageSize = 512
+)
+
+var socketWriteBuffers sync.Pool
+
+func (s *Server) streamTelemetry(w http.ResponseWriter, r *http.Request) error {
+	actor, err := s.Auth.Authenticate(r.Context(), getStreamToken(r))
+	if err != nil {
+		return err
+	}
+	watched, err := s.Devices.Get(r.Context(), actor, chi.URLParam(r, "serial"))
+	if err != nil {
+		return err
+	}
+	socket := s.upgradeConnection(w, r)
+	if socket == nil {
+		return nil
+	}
+	defer socket.Close()
+	s.Metrics.OpenStreams.Inc()
+	defer s.Metrics.OpenStreams.Dec()
+
+	ctx, cancel := context.WithCancel(r.Context())
+	defer cancel()
+	go func() {
+		discardMessages(socket)
+		cancel()
+	}()
+	err = s.Live.Stream(ctx, actor, watched, func(snapshot api.LiveSnapshot) error { return writeSnapshot(socket, snapshot) })
+
+	closeCode := websocket.CloseTryAgainLater
+	if apperror.HasCode(err, api.ErrorCodeUnauthenticated) {
+		closeCode = closeSessionEnded
+	} else if ctx.Err() == nil {
+		s.Logger.Warn("stream failed", "error", err)
+	}
+	// This fails whenever it was the client that closed.
+	_ = socket.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(time.Second))
+	return nil
+}
+
+// getStreamToken also reads the subprotocols, because a browser cannot set a WebSocket's headers.
+func getStreamToken(r *http.Request) string {
+	if protocols := websocket.Subprotocols(r); len(protocols) == 2 && protocols[0] == bearerSubprotocol {
+		return protocols[1]
+	}
+	return getBearerToken(r)
+}
+
+// upgradeConnection returns nil once it has answered a failed handshake.
+func (s *Server) upgradeConnection(w http.ResponseWriter, r *http.Request) *websocket.Conn {
+	upgrader := websocket.Upgrader{
+		Subprotocols:    []string{bearerSubprotocol},
+		CheckOrigin:     s.CheckSocketOrigin,
+		WriteBufferPool: &socketWriteBuffers,
+		Error: func(w http.ResponseWriter, r *http.Request, _ int, reason error) {
+			s.writeError(w, r, apperror.New(api.ErrorCodeInvalidRequest, "%s", reason))
+		},
+	}
+	socket, _ := upgrader.Upgrade(w, r, nil)
+	return socket
+}
+
+// discardMessages reads until the socket closes, which also answers pings and close frames.
+func discardMessages(socket *websocket.Conn) {
+	socket.SetReadLimit(maxClientMessageSize)
+	for {
+		if _, _, err := socket.ReadMessage(); err != nil {
+			return
+		}
+	}
+}
+
+func writeSnapshot(socket *websocket.Conn, snapshot api.LiveSnapshot) error {
+	message, err := json.Marshal(&snapshot)
+	if err != nil {
+		return err
+	}
+	if err := socket.SetWriteDeadline(time.Now().Add(socketWriteTimeout)); err != nil {
+		return err
+	}
+	return socket.WriteMessage(websocket.TextMessage, message)
+}

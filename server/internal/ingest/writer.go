@@ -1,0 +1,109 @@
+package ingest
+
+import (
+	"context"
+	"time"
+
+	"github.com/samber/lo"
+
+	"trackwright/internal/database"
+	"trackwright/internal/database/dbgen"
+	"trackwright/internal/pubsub"
+)
+
+const (
+	queueCapacity      = 4096
+	maxReportsPerBatch = 4000
+	batchTimeout       = 10 * time.Second
+)
+
+// Writer commits concurrent requests' reports together. A batch is whatever queued up during the
+// previous commit, so it never waits on a timer.
+type Writer struct {
+	db    *database.DB
+	queue chan *writeRequest
+}
+
+type writeRequest struct {
+	reports        []DeviceReport
+	encodedReports [][]byte
+	result         chan writeResult
+}
+
+type writeResult struct {
+	unknownIdentifiers map[string]struct{}
+	err                error
+}
+
+// NewWriter returns a writer, which commits nothing until Run is called.
+func NewWriter(db *database.DB) *Writer {
+	return &Writer{db: db, queue: make(chan *writeRequest, queueCapacity)}
+}
+
+// Write returns once the reports are committed. It skips those for unknown devices.
+func (w *Writer) Write(ctx context.Context, reports []DeviceReport) (storedCount int, err error) {
+	if len(reports) == 0 {
+		return 0, nil
+	}
+	request := &writeRequest{reports: reports, encodedReports: make([][]byte, len(reports)), result: make(chan writeResult, 1)}
+	for index := range reports {
+		if request.encodedReports[index], err = reports[index].Report.Encode(); err != nil {
+			return 0, err
+		}
+	}
+	select {
+	case w.queue <- request:
+	case <-ctx.Done():
+		return 0, ctx.Err()
+	}
+	select {
+	case result := <-request.result:
+		return lo.CountBy(reports, func(report DeviceReport) bool {
+			return !lo.HasKey(result.unknownIdentifiers, report.Identifier)
+		}), result.err
+	case <-ctx.Done():
+		return 0, ctx.Err()
+	}
+}
+
+// Run commits batches until ctx ends.
+func (w *Writer) Run(ctx context.Context) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case first := <-w.queue:
+			batch := w.collectBatch(first)
+			result := w.commitBatch(ctx, batch)
+			for _, request := range batch {
+				request.result <- result
+			}
+		}
+	}
+}
+
+func (w *Writer) collectBatch(first *writeRequest) []*writeRequest {
+	batch, reportCount := []*writeRequest{first}, len(first.reports)
+	for reportCount < maxReportsPerBatch && len(w.queue) > 0 {
+		request := <-w.queue
+		batch, reportCount = append(batch, request), reportCount+len(request.reports)
+	}
+	return batch
+}
+
+func (w *Writer) commitBatch(ctx context.Context, batch []*writeRequest) writeResult {
+	var params dbgen.InsertReportsParams
+	for _, request := range batch {
+		params.Reports = append(params.Reports, request.encodedReports...)
+		for index := range request.reports {
+			params.Identifiers = append(params.Identifiers, request.reports[index].Identifier)
+			params.ReceivedTimes = append(params.ReceivedTimes, request.reports[index].Report.ReceivedAt)
+		}
+	}
+	params.Payloads = pubsub.EncodePayloads(params.Identifiers)
+
+	ctx, cancel := context.WithTimeout(ctx, batchTimeout)
+	defer cancel()
+	row, err := w.db.SystemQueries().InsertReports(ctx, params)
+	return writeResult{unknownIdentifiers: lo.Keyify(row.UnknownIdentifiers), err: err}
+}

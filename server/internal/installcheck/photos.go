@@ -1,0 +1,106 @@
+package installcheck
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"trackwright/internal/activity"
+	"trackwright/internal/api"
+	"trackwright/internal/apperror"
+	"trackwright/internal/database"
+	"trackwright/internal/database/dbgen"
+	"trackwright/internal/filestore"
+	"trackwright/internal/identity"
+	"trackwright/internal/mapping"
+)
+
+// NewPhoto is an upload request.
+type NewPhoto struct {
+	ID, MappingID uuid.UUID
+	Kind          api.PhotoKind
+	File          filestore.Upload
+}
+
+// CreatePhoto stores a photo, which replaces the mapping's earlier one of that kind.
+func (s *Service) CreatePhoto(ctx context.Context, actor identity.Actor, input NewPhoto) (api.InstallPhoto, error) {
+	return filestore.CreateWithFile(ctx, s.Files, actor.DealerID, input.ID, input.File, loadPhoto,
+		func(tx *database.Tx, fileKey string) error {
+			if err := clearPhoto(ctx, tx, actor, input.MappingID, input.Kind, api.ActivityActionPhotoAdded); err != nil {
+				return err
+			}
+			return tx.InsertInstallPhoto(ctx, dbgen.InsertInstallPhotoParams{
+				ID: input.ID, MappingID: input.MappingID, Kind: input.Kind, FileKey: fileKey, Mime: input.File.Mime,
+			})
+		})
+}
+
+// DeletePhoto removes a photo and its file.
+func (s *Service) DeletePhoto(ctx context.Context, actor identity.Actor, id uuid.UUID) error {
+	return s.DB.WithDealerTx(ctx, actor.DealerID, func(tx *database.Tx) error {
+		row, err := tx.GetInstallPhoto(ctx, id)
+		if err != nil || row.DeletedAt != nil {
+			return apperror.MapNoRows(err, "photo")
+		}
+		return clearPhoto(ctx, tx, actor, row.MappingID, row.Kind, api.ActivityActionPhotoDeleted)
+	})
+}
+
+// ListPhotos returns a mapping's photos.
+func (s *Service) ListPhotos(ctx context.Context, actor identity.Actor, mappingID uuid.UUID) (api.InstallPhotoList, error) {
+	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.InstallPhotoList, error) {
+		if _, err := mapping.Load(ctx, tx, mappingID); err != nil {
+			return api.InstallPhotoList{}, err
+		}
+		rows, err := tx.ListInstallPhotos(ctx, mappingID)
+		photos := lo.Map(rows, func(row dbgen.InstallPhoto, _ int) api.InstallPhoto { return describePhoto(row) })
+		return api.InstallPhotoList{Items: photos}, err
+	})
+}
+
+// OpenPhotoFile opens the file of a photo that has not been deleted.
+func (s *Service) OpenPhotoFile(ctx context.Context, actor identity.Actor, id uuid.UUID) (filestore.File, error) {
+	row, err := database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (dbgen.InstallPhoto, error) {
+		return tx.GetInstallPhoto(ctx, id)
+	})
+	if database.IsNotFound(err) || row.DeletedAt != nil {
+		return filestore.File{}, apperror.NotFound("photo")
+	}
+	if err != nil {
+		return filestore.File{}, err
+	}
+	return s.Files.OpenFile(ctx, row.FileKey, row.Mime)
+}
+
+// clearPhoto deletes the mapping's photo of one kind, if it has one, and logs the action.
+func clearPhoto(
+	ctx context.Context, tx *database.Tx, actor identity.Actor, mappingID uuid.UUID, kind api.PhotoKind, action api.ActivityAction,
+) error {
+	owner, err := mapping.Lock(ctx, tx, mappingID)
+	if err != nil {
+		return err
+	}
+	fileKeys, err := tx.DeleteInstallPhoto(ctx, dbgen.DeleteInstallPhotoParams{MappingID: mappingID, Kind: kind})
+	if err != nil {
+		return err
+	}
+	if err := filestore.ReleaseFiles(ctx, tx, fileKeys); err != nil {
+		return err
+	}
+	return activity.Record(ctx, tx, actor, action, mapping.GetActivityDetails(owner))
+}
+
+// loadPhoto returns a photo, deleted or not.
+func loadPhoto(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.InstallPhoto, error) {
+	row, err := tx.GetInstallPhoto(ctx, id)
+	return describePhoto(row), err
+}
+
+func describePhoto(row dbgen.InstallPhoto) api.InstallPhoto {
+	return api.InstallPhoto{
+		ID: row.ID, MappingID: row.MappingID, Kind: row.Kind,
+		FilePath: fmt.Sprintf("/photos/%s/file", row.ID), Mime: row.Mime, UploadedAt: row.UploadedAt,
+	}
+}

@@ -1,0 +1,92 @@
+// Package overview answers Home's questions, which span several kinds of record.
+package overview
+
+import (
+	"context"
+
+	"github.com/samber/lo"
+	"golang.org/x/sync/errgroup"
+
+	"trackwright/internal/api"
+	"trackwright/internal/clock"
+	"trackwright/internal/customer"
+	"trackwright/internal/database"
+	"trackwright/internal/database/dbgen"
+	"trackwright/internal/dealer"
+	"trackwright/internal/device"
+	"trackwright/internal/document"
+	"trackwright/internal/identity"
+	"trackwright/internal/vehicle"
+)
+
+const matchesPerKind = 10
+
+// Service holds the summary and the search.
+type Service struct {
+	DB        *database.DB
+	Devices   *device.Service
+	Vehicles  *vehicle.Service
+	Customers *customer.Service
+	Now       clock.Clock
+}
+
+// GetSummary counts the dealer's records and the work that needs attention.
+func (s *Service) GetSummary(ctx context.Context, actor identity.Actor, viewerDate *api.Today) (api.Summary, error) {
+	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Summary, error) {
+		today, err := dealer.ResolveToday(ctx, tx, actor.DealerID, viewerDate, s.Now)
+		if err != nil {
+			return api.Summary{}, err
+		}
+		devices, err := tx.CountDevices(ctx)
+		if err != nil {
+			return api.Summary{}, err
+		}
+		counts, err := tx.CountAttentionItems(ctx, dbgen.CountAttentionItemsParams{
+			SilentSince: s.Now().Add(-device.SilenceThreshold), DueBy: document.GetDueDate(today),
+		})
+		if err != nil {
+			return api.Summary{}, err
+		}
+		newestUnchecked, err := tx.GetNewestUncheckedRegistration(ctx)
+		if err != nil && !database.IsNotFound(err) {
+			return api.Summary{}, err
+		}
+		oldestTicketTime, err := tx.GetOldestTicketTime(ctx)
+		if err != nil && !database.IsNotFound(err) {
+			return api.Summary{}, err
+		}
+		return api.Summary{
+			DeviceCounts: api.DeviceCounts{
+				Unassigned: devices.Unassigned, Installed: devices.Installed, InService: devices.InService, Retired: devices.Retired,
+			},
+			CustomerCount: counts.CustomerCount, UncheckedCount: counts.UncheckedCount,
+			SilentCount: counts.SilentCount, RenewalCount: counts.RenewalCount,
+			NewestUncheckedRegistration: lo.EmptyableToPtr(newestUnchecked),
+			OldestTicketOpenedAt:        lo.EmptyableToPtr(oldestTicketTime),
+		}, nil
+	})
+}
+
+// Search runs one query against devices, vehicles and customers at the same time.
+func (s *Service) Search(ctx context.Context, actor identity.Actor, query string) (api.SearchResults, error) {
+	var results api.SearchResults
+	limit := matchesPerKind
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error {
+		list, err := s.Devices.List(ctx, actor, api.ListDevicesParams{Search: &query, Limit: &limit})
+		results.Devices = list.Items
+		return err
+	})
+	group.Go(func() error {
+		list, err := s.Vehicles.List(ctx, actor.DealerID, api.ListVehiclesParams{Search: &query, Limit: &limit})
+		results.Vehicles = list.Items
+		return err
+	})
+	group.Go(func() error {
+		list, err := s.Customers.List(ctx, actor, api.ListCustomersParams{Search: &query, Limit: &limit})
+		results.Customers = list.Items
+		return err
+	})
+	err := group.Wait()
+	return results, err
+}
