@@ -996,7 +996,8 @@ components:
     installerToken: { type: http, scheme: bearer, description: The token of any installer }
     adminToken: { type: http, scheme: bearer, description: The token of a dealer admin }
     customerToken: { type: http, scheme: bearer, description: The token of a customer }
-    ingestKey: { type: http, scheme: bearer, description: A key from `trackwright ingest-key create` }
+    ingestKey:
+      { type: http, scheme: bearer, description: A key from `trackwright ingest-key create` }
 
   parameters:
     RecordID: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
@@ -1633,8 +1634,7 @@ components:
         lat: { type: number, format: double }
         lon: { type: number, format: double }
         recordedAt: { type: string, format: date-time }
-    SignalKind:
-      { type: string, enum: [connection, gps, main_power, gsm, ignition, input, battery] }
+    SignalKind: { type: string, enum: [connection, gps, main_power, gsm, ignition, input, battery] }
     SignalStatus: { type: string, enum: [pass, fail, pending] }
     SignalAvailability:
       type: string
