@@ -1,0 +1,95 @@
+const { createWorkingDealer, test } = require('./support');
+
+test('customers and vehicles', async ({ app, capture }) => {
+  await app.signIn((await createWorkingDealer()).admin);
+  await app.tapControls('Accounts');
+  await capture('accounts', 'Metro Cabs');
+  await app.tapControls('New customer');
+  await capture('new-customer', 'Save customer');
+  await app.fillCustomer({ email: 'fleet@lakeside.example' });
+  await app.tapControls('Save customer');
+  await capture('new-customer-duplicate', 'Customer already exists');
+  await app.tapControls('Open');
+  await capture('customer', 'KA05MN7781');
+  await app.tapControls('More actions', 'Deactivate');
+  await capture('confirmation', 'Deactivate Lakeside Logistics?');
+  await app.tapControls('Cancel', 'KA05MN7781');
+  await capture('vehicle', 'Expired');
+  await app.tapControls('Insurance');
+  await capture('document', 'Change date');
+  await app.tapControls('Replace');
+  await capture('document-form', 'Save document');
+  await app.tapControls('Go back', 'Edit vehicle');
+  await capture('edit-vehicle', 'Save vehicle');
+  await app.tapControls('Scan the VIN');
+  await capture('scan-vin', 'Scan VIN');
+  await app.tapControls('Go back', 'Go back', 'More actions');
+  await capture('vehicle-menu', 'Replace device');
+  await app.tapControls('Transfer to another customer');
+  await capture('transfer-vehicle', 'Metro Cabs');
+});
+
+test('devices and mappings', async ({ app, capture }) => {
+  const { admin, devices, findSerial } = await createWorkingDealer();
+  await app.signIn(admin);
+  await app.tapControls('Devices');
+  await capture('devices', 'All 17');
+  await app.typeSearch('KA05MN7781');
+  await app.tapControls(
+    findSerial('KA05MN7781'),
+    'More actions',
+    'Change Vehicle',
+    'Pick a vehicle',
+  );
+  await capture('vehicle-picker', 'KA03HT9052');
+  await app.tapControls('KA03HT9052');
+  await capture('change-vehicle', 'Confirm move');
+  await app.tapControls('Go back', 'More actions', 'History', 'KA05MN7781');
+  await capture('installation', 'Passed, with certificate');
+  await app.tapControls(
+    'Go back',
+    'Go back',
+    'More actions',
+    'Open vehicle',
+    'More actions',
+    'Replace device',
+  );
+  await app.scanCode(devices[0].serial);
+  await capture('replace-device', 'Goes for service');
+
+  await app.page.reload();
+  await app.tapControls('Change Vehicle');
+  await app.scanCode(devices.find((device) => device.isRetired).serial);
+  await capture('change-vehicle-retired', 'This device is retired');
+  await app.tapControls('Scan another device');
+  await app.scanCode(findSerial('KA02JK1187'));
+  await capture('change-vehicle-in-service', 'Return from service');
+  await app.tapControls(
+    'Go back',
+    '1 device in service',
+    findSerial('KA02JK1187'),
+    'More actions',
+    'History',
+  );
+  await capture('device-history', 'Service tickets');
+});
+
+test('the rest of Home', async ({ app, capture }) => {
+  await app.signIn((await createWorkingDealer()).admin);
+  await app.tapControls('Search');
+  await capture('search', 'Any part of a registration');
+  await app.typeSearch('KA4');
+  await capture('search-results', 'KA41B6630');
+  await app.tapControls('Go back', '5 renewals due');
+  await capture('renewals', 'Expired');
+  await app.tapControls('Go back', 'User menu');
+  await capture('user-menu', 'Sign out');
+  await app.tapControls('Activity Log');
+  await capture('activity', 'Today');
+  await app.tapControls('Go back', 'User menu', 'Team');
+  await capture('team', 'Field Installer');
+  await app.tapControls('Add installer');
+  await capture('add-installer', 'Add to team');
+  await app.tapControls('Go back', 'Go back', 'User menu', 'Change password');
+  await capture('change-password', 'Save password');
+});

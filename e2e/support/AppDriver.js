@@ -1,0 +1,113 @@
+const { expect } = require('@playwright/test');
+
+const { API_URL, PREVIEW_URL } = require('./urls');
+
+/** Operates the preview as an installer would. Screens beneath the top one are hidden from it. */
+class AppDriver {
+  tapCount = 0;
+
+  constructor(page) {
+    this.page = page;
+  }
+
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  }
+
+  /** Finds the topmost control whose name starts with `name`. */
+  getControl(name) {
+    // A serial's bold ending is its own element, which can put a space in the name.
+    const characters = [...name].map((character) => character.replace(/[^\w ]/, '\\$&'));
+    const options = { name: new RegExp(`^${characters.join(' ?')}(?!\\w)`) };
+    return this.page.getByRole('button', options).or(this.page.getByRole('radio', options)).last();
+  }
+
+  getField(label) {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  async tapControls(...names) {
+    for (const name of names) {
+      await this.getControl(name).click();
+      this.tapCount += 1;
+    }
+  }
+
+  async confirmDialog(label) {
+    await this.page.getByRole('alertdialog').getByRole('button', { name: label }).click();
+  }
+
+  async fillFields(values) {
+    for (const [label, value] of Object.entries(values)) {
+      await this.getField(label).fill(value);
+    }
+  }
+
+  async typeSearch(text) {
+    await this.page.getByRole('searchbox').fill(text);
+  }
+
+  async openApp() {
+    await this.page.goto(`${PREVIEW_URL}/?apiUrl=${API_URL}`);
+  }
+
+  async submitCredentials({ email, password }) {
+    await this.fillFields({ 'E-mail': email, Password: password });
+    await this.tapControls('Sign in');
+  }
+
+  async signIn(login) {
+    await this.openApp();
+    await this.submitCredentials(login);
+    await expect(this.getText(/ready to fit/)).toBeVisible();
+    await this.page.waitForLoadState('networkidle');
+    this.tapCount = 0;
+  }
+
+  async dispatchEvent(name, detail) {
+    await this.page.evaluate((event) => window.dispatchEvent(new CustomEvent(event.name, event)), {
+      name,
+      detail,
+    });
+  }
+
+  async scanCode(payload) {
+    await this.page.getByTestId('barcode-camera').waitFor();
+    await this.dispatchEvent('preview:scan', payload);
+  }
+
+  async chooseFile(controlName, file) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tapControls(controlName);
+    await (await chooser).setFiles(file);
+  }
+
+  async pickDate(controlName, date) {
+    await this.tapControls(controlName);
+    await this.fillFields({ Date: date });
+    await this.tapControls('Set date');
+  }
+
+  async setOffline(isOffline) {
+    await this.page.context().setOffline(isOffline);
+  }
+
+  /** Intercepts the app's requests to the API paths that match a glob. */
+  async interceptRequests(pathGlob, handler, options) {
+    await this.page.route(API_URL + pathGlob, handler, options);
+  }
+
+  async fillCustomer({
+    name = 'Hilltop Dairy',
+    mobile = '90000 00104',
+    email = 'fleet@hilltop.example',
+  } = {}) {
+    await this.fillFields({ Name: name, Mobile: mobile, 'E-mail': email });
+  }
+
+  async fillVehicle(registration = 'KA01AB1234') {
+    await this.fillFields({ Registration: registration, Make: 'Tata', Model: 'Ace', Year: '2024' });
+  }
+}
+
+module.exports = { AppDriver };

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FIXED_COLORS, SPACING } from '../constants/theme';
+import { useAdapters } from '../context/services';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { CameraOff, Flashlight, FlashlightOff } from './icons';
+
+/**
+ * Fills its space with a camera, or explains why there is none.
+ *
+ * @param {object} props
+ * @param {(cameraProps: object) => React.ReactNode} props.renderCamera
+ * @param {(torchButton: React.ReactNode) => React.ReactNode} props.renderOverlay
+ * @param {string} props.alternative What to do without a camera.
+ */
+export function CameraFrame({ renderCamera, renderOverlay, alternative }) {
+  const { camera, links } = useAdapters();
+  const permission = camera.usePermission();
+  const [torch, setTorch] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (permission.status === 'denied') {
+    return (
+      <CameraUnavailable
+        title="Camera access is off"
+        message={`Allow it to use the camera here. ${alternative}`}
+      >
+        {permission.canAskAgain && <Button label="Allow camera" onPress={permission.request} />}
+        <Button label="Open settings" onPress={links.openSettings} />
+      </CameraUnavailable>
+    );
+  }
+  if (hasFailed) {
+    return <CameraUnavailable title="The camera didn't start" message={alternative} />;
+  }
+  return (
+    <View style={styles.frame}>
+      {permission.status === 'granted' &&
+        renderCamera({ torch, onError: () => setHasFailed(true), style: StyleSheet.absoluteFill })}
+      {renderOverlay(
+        <IconButton
+          icon={torch ? FlashlightOff : Flashlight}
+          label={torch ? 'Turn torch off' : 'Turn torch on'}
+          color={torch ? FIXED_COLORS.ink : FIXED_COLORS.white}
+          onPress={() => setTorch(!torch)}
+          style={[styles.torch, torch && styles.litTorch]}
+        />,
+      )}
+    </View>
+  );
+}
+
+function CameraUnavailable({ title, message, children }) {
+  return (
+    <View style={[styles.frame, styles.unavailable]}>
+      <CameraOff size={40} color={FIXED_COLORS.mutedOnDark} />
+      <AppText variant="title" color={FIXED_COLORS.white} centered>
+        {title}
+      </AppText>
+      <AppText color={FIXED_COLORS.mutedOnDark} centered>
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden', backgroundColor: FIXED_COLORS.night },
+  unavailable: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xl,
+  },
+  torch: {
+    width: 56,
+    height: 56,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.trackOnDark,
+    backgroundColor: FIXED_COLORS.darkOverlay,
+  },
+  litTorch: { backgroundColor: FIXED_COLORS.white },
+});

@@ -1,0 +1,31 @@
+import { FIXED_COLORS } from '../constants/theme';
+import { useAdapters } from '../context/services';
+import { useAsyncHandler } from '../hooks/useAsyncHandler';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+/** The phone's date picker, open for as long as it is mounted. Dates are YYYY-MM-DD. */
+export function DateDialog({ title, value, onPick, onClose }) {
+  const { DatePicker } = useAdapters();
+  const [pickDate] = useAsyncHandler(onPick);
+  return (
+    <DatePicker
+      value={value}
+      accentColor={FIXED_COLORS.brand}
+      onDismiss={onClose}
+      onConfirm={(date) => {
+        onClose();
+        pickDate(date);
+      }}
+      renderSheet={({ children, onDone }) => (
+        <Sheet
+          title={title}
+          onClose={onClose}
+          footer={<Button label="Set date" onPress={onDone} />}
+        >
+          {children}
+        </Sheet>
+      )}
+    />
+  );
+}

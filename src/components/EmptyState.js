@@ -1,0 +1,108 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '../constants/theme';
+import { useToneColors } from '../hooks/useColors';
+import { describeError } from '../utils/errors';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { CloudOff, RefreshCw, SearchX, TriangleAlert } from './icons';
+
+const RINGS = [
+  { size: 168, opacity: 0.25 },
+  { size: 136, opacity: 0.5 },
+  { size: 104, opacity: 1 },
+];
+
+export function EmptyState({ icon: Icon, tone = 'error', title, message, action }) {
+  const { foreground, background } = useToneColors(tone);
+  return (
+    <View style={styles.container}>
+      <View style={styles.picture}>
+        {RINGS.map(({ size, opacity }) => (
+          <View
+            key={size}
+            style={[
+              styles.ring,
+              { width: size, height: size, opacity, backgroundColor: background },
+            ]}
+          />
+        ))}
+        <View>
+          <Icon size={46} color={foreground} />
+        </View>
+      </View>
+      <AppText variant="title" role="heading" centered>
+        {title}
+      </AppText>
+      <AppText secondary centered style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+export function NoMatchState({ search, message = 'Check the spelling, or try fewer characters.' }) {
+  return (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={`No match for “${search}”`}
+      message={message}
+    />
+  );
+}
+
+export function ErrorState({ error, onRetry }) {
+  const action = { label: 'Try again', icon: RefreshCw, variant: 'secondary', onPress: onRetry };
+  if (error.code === 'offline') {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="warning"
+        title="Not saved on this phone"
+        message="This loads when you have a connection."
+        action={action}
+      />
+    );
+  }
+  if (error.code === 'not_found') {
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="No longer here"
+        message="This record has been deleted."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      title="Couldn't load this"
+      message={describeError(error)}
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    paddingBottom: SPACING.xxl,
+  },
+  picture: {
+    width: 168,
+    height: 168,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.md,
+  },
+  ring: { position: 'absolute', borderRadius: RADIUS.pill },
+  message: { maxWidth: 300 },
+  action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xxl },
+});

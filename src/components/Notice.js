@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme';
+import { useToneColors } from '../hooks/useColors';
+import { AppText } from './AppText';
+import { ChevronRight, CircleAlert, CircleCheck, Info, TriangleAlert } from './icons';
+import { Touchable } from './Touchable';
+
+const DEFAULT_ICONS = {
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: CircleAlert,
+  info: Info,
+  neutral: Info,
+};
+
+/** A tinted message. It has an `action` of its own, or is pressable as a whole, or neither. */
+export function Notice({
+  tone,
+  icon: Icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  action,
+  onPress,
+}) {
+  const { foreground, background } = useToneColors(tone);
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container
+      {...(onPress ? { onPress } : { role: 'alert' })}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: background }]}
+    >
+      <Icon size={24} color={foreground} />
+      <View style={styles.text}>
+        <AppText variant="strong" color={foreground}>
+          {title}
+        </AppText>
+        {message && (
+          <AppText variant="caption" color={foreground}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {onPress && <ChevronRight size={20} color={foreground} />}
+      {action && (
+        <Touchable onPress={action.onPress} style={[styles.action, { borderColor: foreground }]}>
+          <AppText variant="label" color={foreground} centered>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+  text: { flex: 1, gap: 2 },
+  action: {
+    maxWidth: '40%',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+});

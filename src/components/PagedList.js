@@ -1,0 +1,70 @@
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FIXED_COLORS, SPACING } from '../constants/theme';
+import { useIsOnline } from '../context/services';
+import { describeError } from '../utils/errors';
+import { NoMatchState } from './EmptyState';
+import { Notice } from './Notice';
+import { Placeholder } from './Placeholder';
+import { PullToRefresh } from './PullToRefresh';
+
+const FLOATING_BUTTON_CLEARANCE = 88;
+
+/**
+ * A virtualised list with its loading, empty, no-match and error states.
+ *
+ * @param {object} props
+ * @param {object} props.list The result of usePagedList or useRecordList.
+ */
+export function PagedList({
+  list,
+  renderItem,
+  getKey = (item) => item.id,
+  search,
+  emptyState,
+  header,
+}) {
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const stateWithoutItems = search ? <NoMatchState search={search} /> : emptyState;
+
+  return (
+    <FlatList
+      data={list.items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE },
+      ]}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      windowSize={7}
+      onEndReached={list.hasMore ? list.loadMore : undefined}
+      refreshControl={<PullToRefresh onRefresh={list.refetch} />}
+      ListHeaderComponent={
+        isOnline && list.error && list.items ? (
+          <Notice
+            tone="warning"
+            title="This list may be out of date"
+            message={describeError(list.error)}
+            action={{ label: 'Try again', onPress: list.refetch }}
+          />
+        ) : (
+          header
+        )
+      }
+      ListEmptyComponent={list.items ? stateWithoutItems : <Placeholder query={list} />}
+      ListFooterComponent={
+        list.hasMore && !list.error ? (
+          <ActivityIndicator aria-label="Loading more" color={FIXED_COLORS.brand} />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '../constants/theme';
+import { useColors } from '../hooks/useColors';
+import { AppText } from './AppText';
+import { ChevronRight } from './icons';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+/**
+ * An icon, a title with a subtitle, and something on the right. `title` and `subtitle` are text or
+ * elements. `badge` drops below the title where both do not fit, and `trailing` stays in place.
+ */
+export function Row({ icon, tone, leading, title, subtitle, badge, trailing, onPress, ...props }) {
+  const colors = useColors();
+  const Container = onPress ? Touchable : View;
+  const hasChevron = onPress && trailing === undefined && !badge;
+
+  return (
+    <Container {...props} {...(onPress && { onPress })} style={styles.row}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          {typeof title === 'string' ? <AppText variant="strong">{title}</AppText> : title}
+          {typeof subtitle === 'string' ? (
+            <AppText variant="caption">{subtitle}</AppText>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {badge}
+      </View>
+      {hasChevron ? <ChevronRight size={20} color={colors.secondaryText} /> : trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 148, gap: 2 },
+});

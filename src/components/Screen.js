@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FIXED_COLORS, SPACING } from '../constants/theme';
+import { useIsOnline } from '../context/services';
+import { useColors } from '../hooks/useColors';
+import { ConnectivityBanner } from './ConnectivityBanner';
+import { TitleBar } from './TitleBar';
+
+/**
+ * A screen's frame: the header, the offline banner, and a footer that stays above the keyboard.
+ *
+ * @param {object} props
+ * @param {boolean} [props.isLive] Gives a charcoal header, against which a red signal stands out.
+ * @param {React.ReactNode} [props.banner] Replaces the usual offline banner.
+ */
+export function Screen({
+  title,
+  isLive,
+  onBack,
+  actions,
+  headerContent,
+  banner,
+  footer,
+  children,
+}) {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      <View style={{ backgroundColor: isLive ? FIXED_COLORS.charcoal : colors.header }}>
+        <TitleBar title={title} onBack={onBack ?? navigation.goBack} actions={actions} />
+        {headerContent && <View style={styles.headerContent}>{headerContent}</View>}
+      </View>
+      {banner || (!isOnline && <ConnectivityBanner />)}
+      <View style={styles.fill}>{children}</View>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            style={[
+              styles.footer,
+              {
+                backgroundColor: colors.card,
+                borderColor: colors.border,
+                paddingBottom: insets.bottom + SPACING.md,
+              },
+            ]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  headerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: {
+    gap: SPACING.md,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACING } from '../constants/theme';
+import { useColors } from '../hooks/useColors';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+const SLIDE_DURATION_MS = 180;
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, footer, children }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel="Dismiss"
+        style={styles.wrapper}
+        contentContainerStyle={styles.container}
+      >
+        <Animated.View
+          role="dialog"
+          entering={SlideInDown.duration(SLIDE_DURATION_MS)}
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.card, paddingBottom: insets.bottom + SPACING.md },
+          ]}
+        >
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            {title && (
+              <AppText variant="title" role="heading">
+                {title}
+              </AppText>
+            )}
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>
+            {footer ?? <Button label="Close" variant="secondary" onPress={onClose} />}
+          </View>
+        </Animated.View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
+  container: { maxHeight: '94%' },
+  sheet: {
+    flexShrink: 1,
+    paddingTop: SPACING.sm,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.lg },
+});

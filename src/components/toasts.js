@@ -1,0 +1,77 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { FIXED_COLORS, RADIUS, SHADOWS, SPACING } from '../constants/theme';
+import { AppText } from './AppText';
+import { CircleAlert, CircleCheck } from './icons';
+
+const FOOTER_CLEARANCE = 88;
+
+const RENDERERS = {
+  success: ({ text1 }) => (
+    <ToastView icon={CircleCheck} color={FIXED_COLORS.passOnDark} message={text1} />
+  ),
+  error: ({ text1 }) => (
+    <ToastView icon={CircleAlert} color={FIXED_COLORS.failOnDark} message={text1} />
+  ),
+};
+
+function showToast(type, message, visibilityTime) {
+  Toast.show({ type, text1: message, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showSuccessToast(message) {
+  showToast('success', message, 2500);
+}
+
+export function showErrorToast(message) {
+  showToast('error', message, 5000);
+}
+
+/** Confirms a save, and says so when it has only reached the phone. `record` is null until it syncs. */
+export function showSavedToast(record, subject) {
+  showSuccessToast(record ? `${subject} saved` : `${subject} saved on this phone, to sync later`);
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={RENDERERS}
+      position="bottom"
+      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+      keyboardOffset={FOOTER_CLEARANCE}
+    />
+  );
+}
+
+function ToastView({ icon: Icon, color, message }) {
+  return (
+    <View style={styles.toast}>
+      <Icon size={20} color={color} />
+      <AppText variant="strong" color={FIXED_COLORS.white} style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.trackOnDark,
+    borderRadius: RADIUS.card,
+    backgroundColor: FIXED_COLORS.ink,
+    boxShadow: SHADOWS.raised,
+    pointerEvents: 'none',
+  },
+  message: { flexShrink: 1 },
+});

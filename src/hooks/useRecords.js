@@ -1,0 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useIsOnline } from '../context/services';
+import { usePendingActions, useWorkspace } from '../context/workspace';
+import {
+  findCachedRecord,
+  getListQueryKey,
+  getRecordQueryKey,
+  listCachedRecords,
+} from '../queries/cachedRecords';
+import { AppError } from '../utils/errors';
+import { usePagedList } from './usePagedList';
+
+const OFFLINE_ERROR = new AppError('offline');
+
+/**
+ * Returns a list of customers, vehicles or devices, with the pending actions applied. When the
+ * server can't answer, it filters the records that the phone has seen.
+ */
+export function useRecordList(resource, { search, status, attention, customerId } = {}) {
+  const { api, queryClient } = useWorkspace();
+  const actions = usePendingActions();
+  const filters = useMemo(
+    () => ({ search, status, attention, customerId }),
+    [search, status, attention, customerId],
+  );
+  const list = usePagedList(
+    getListQueryKey(resource, filters),
+    (params) => resource.fetchPage(api, params),
+    filters,
+  );
+  const error = useIsOnline() ? list.error : OFFLINE_ERROR;
+  const isFromCache = error?.code === 'offline' || (error !== null && !list.items);
+
+  const items = useMemo(() => {
+    if (!isFromCache) {
+      const isListed = (record) => !record.syncState || resource.matches(record, filters);
+      return list.items && resource.applyActions(list.items, actions).filter(isListed);
+    }
+    const known = resource.applyActions(listCachedRecords(queryClient, resource), actions);
+    const matches = known.filter((record) => resource.matches(record, filters));
+    // Only the server can say that there is no match.
+    return matches.length > 0 || list.items ? matches : undefined;
+  }, [isFromCache, list.items, resource, actions, filters, queryClient]);
+
+  return { ...list, items, error, hasMore: list.hasMore && !isFromCache };
+}
+
+/** Returns one customer, vehicle or device in the same way. `data` is undefined until it is known. */
+export function useRecord(resource, key) {
+  const { api, queryClient } = useWorkspace();
+  const actions = usePendingActions();
+  const isLocal = resource.applyActions([], actions).some((record) => resource.hasKey(record, key));
+  const {
+    data: fetched,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: getRecordQueryKey(resource, key),
+    queryFn: () => resource.fetchRecord(api, key),
+    enabled: !isLocal,
+  });
+  const isDeleted = error?.code === 'not_found' && !isLocal;
+
+  const data = useMemo(() => {
+    const stored = isDeleted
+      ? undefined
+      : (fetched ?? findCachedRecord(queryClient, resource, key));
+    return resource
+      .applyActions(stored ? [stored] : [], actions)
+      .find((record) => resource.hasKey(record, key));
+  }, [isDeleted, fetched, queryClient, resource, key, actions]);
+
+  return { data, error: useIsOnline() ? error : OFFLINE_ERROR, refetch };
+}

@@ -1,0 +1,76 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+
+// Android's AsyncStorage holds 6 MB, and about 2 MB per key. A character takes up to 3 bytes, so
+// this leaves the pending actions at least 4 MB.
+const MAX_STORED_CHARACTERS = 600_000;
+// Change this when a response's shape changes, to discard stored responses.
+const CACHE_VERSION = '1';
+
+/** Keeps the most recently fetched queries that fit within `maxCharacters`. */
+export function serializeWithinLimit(persistedClient, maxCharacters = MAX_STORED_CHARACTERS) {
+  let remaining = maxCharacters;
+  const queries = [...persistedClient.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }))
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      const fits = length <= remaining;
+      remaining -= fits ? length : 0;
+      return fits;
+    });
+  return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
+}
+
+/** The responses that the app last saw, kept on the phone for use without a network. */
+export function createReadCache(storage, key) {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        // A request without a network fails, which screens show, instead of pausing unseen.
+        networkMode: 'always',
+        gcTime: Infinity,
+        retry: (failureCount, error) => failureCount < 1 && error.status >= 500,
+      },
+    },
+  });
+  let isOpen = true;
+  let unsubscribe;
+  const persister = createAsyncStoragePersister({
+    key,
+    serialize: serializeWithinLimit,
+    storage: {
+      getItem: (name) => storage.getItem(name),
+      removeItem: (name) => storage.removeItem(name),
+      // The persister throttles its writes, so one can come due after a sign-out.
+      setItem: (name, value) => isOpen && storage.setItem(name, value),
+    },
+  });
+
+  return {
+    queryClient,
+
+    async restore() {
+      const [stopPersisting, restored] = persistQueryClient({
+        queryClient,
+        persister,
+        maxAge: Infinity,
+        buster: CACHE_VERSION,
+        dehydrateOptions: {
+          shouldDehydrateQuery: (query) =>
+            query.state.data !== undefined && query.gcTime === Infinity,
+        },
+      });
+      unsubscribe = stopPersisting;
+      await restored;
+    },
+
+    async clear() {
+      isOpen = false;
+      unsubscribe?.();
+      queryClient.clear();
+      await persister.removeClient();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingButton } from '../../components/FloatingButton';
+import { UserPlus, Users } from '../../components/icons';
+import { PagedList } from '../../components/PagedList';
+import { CustomerRow } from '../../components/recordRows';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { showErrorToast } from '../../components/toasts';
+import { useRecordList } from '../../hooks/useRecords';
+import { useSearchText } from '../../hooks/useSearchText';
+import { CUSTOMERS } from '../../queries/resources';
+import { describeError } from '../../utils/errors';
+
+/**
+ * A searchable list of customers, for browsing or for picking one.
+ *
+ * @param {object} props
+ * @param {boolean} [props.requiresActive] Refuses a deactivated customer.
+ */
+export function CustomerListScreen({
+  headerContent,
+  requiresActive,
+  onSelect,
+  onCreate,
+  ...screenProps
+}) {
+  const { text, setText, search } = useSearchText();
+  const list = useRecordList(CUSTOMERS, { search });
+  const createAction = onCreate && { label: 'New customer', icon: UserPlus, onPress: onCreate };
+  const hasNoCustomers = list.items?.length === 0 && !search;
+
+  function selectCustomer(customer) {
+    return requiresActive && !customer.active
+      ? showErrorToast(describeError({ code: 'customer_inactive' }))
+      : onSelect(customer);
+  }
+
+  return (
+    <Screen
+      {...screenProps}
+      headerContent={
+        <>
+          {headerContent}
+          <SearchField
+            value={text}
+            onChangeText={setText}
+            placeholder="Search name, company or mobile"
+          />
+        </>
+      }
+    >
+      <PagedList
+        list={list}
+        search={search}
+        renderItem={(customer) => (
+          <Card>
+            <CustomerRow customer={customer} onPress={() => selectCustomer(customer)} />
+          </Card>
+        )}
+        emptyState={
+          <EmptyState
+            icon={Users}
+            title="No customers yet"
+            message="A new customer gets an e-mail inviting them to the fleet apps."
+            action={createAction}
+          />
+        }
+      />
+      {createAction && !hasNoCustomers && <FloatingButton {...createAction} />}
+    </Screen>
+  );
+}

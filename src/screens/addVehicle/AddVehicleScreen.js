@@ -1,0 +1,126 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { IconButton } from '../../components/IconButton';
+import { X } from '../../components/icons';
+import { Screen } from '../../components/Screen';
+import { SegmentedProgress } from '../../components/SegmentedProgress';
+import { FIXED_COLORS } from '../../constants/theme';
+import { useWorkspace } from '../../context/workspace';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { CustomerListScreen } from '../accounts/CustomerListScreen';
+import { DeviceScanner } from '../scan/DeviceScanner';
+import { refuseUnlessUnassigned } from '../scan/refuseUnlessUnassigned';
+import { DetailsStep } from './DetailsStep';
+import { DocumentsStep } from './DocumentsStep';
+import { ResumePrompt } from './ResumePrompt';
+import { getFirstOpenStep, STEPS, useVehicleDraft } from './useVehicleDraft';
+
+const STEP_LABELS = ['Pick the customer', 'Scan the device', 'Vehicle details', 'Documents'];
+
+/** The route can give a `customer`, a `device` and a `template` of details to start from. */
+export function AddVehicleScreen(props) {
+  const { vehicleDraft, saveVehicleDraft } = useWorkspace().draftsStore.getState();
+  // An unfinished vehicle may be another customer's, so it is never resumed unasked.
+  const [unfinishedDraft, setUnfinishedDraft] = useState(
+    props.route.params.resumesDraft ? null : vehicleDraft,
+  );
+
+  function discardUnfinishedDraft() {
+    saveVehicleDraft(null);
+    setUnfinishedDraft(null);
+  }
+
+  if (unfinishedDraft) {
+    return (
+      <ResumePrompt
+        draft={unfinishedDraft}
+        onResume={() => setUnfinishedDraft(null)}
+        onDiscard={discardUnfinishedDraft}
+      />
+    );
+  }
+  return <Wizard {...props} />;
+}
+
+function Wizard({ navigation, route }) {
+  const { draft, isStored, updateDraft, clearDraft } = useVehicleDraft(route.params);
+  const allowLeaving = useLeaveGuard(isStored, clearDraft);
+  const { step } = draft;
+  const { pickedCustomer } = route.params;
+
+  const goToPreviousStep = () => updateDraft({ step: step - 1 });
+  const isFocused = useIsFocused();
+  const canStepBack = isStored && step > STEPS.customer;
+  useHardwareBack(goToPreviousStep, isFocused && canStepBack);
+
+  function pickCustomer({ id, name }) {
+    const customer = { id, name };
+    updateDraft({ customer, step: getFirstOpenStep({ ...draft, customer }) });
+  }
+
+  const takePickedCustomer = useEffectEvent(() => {
+    pickCustomer(pickedCustomer);
+    navigation.setParams({ pickedCustomer: undefined });
+  });
+  useEffect(() => {
+    if (pickedCustomer) {
+      takePickedCustomer();
+    }
+  }, [pickedCustomer]);
+
+  function leaveFor(screenName, params) {
+    allowLeaving();
+    clearDraft();
+    navigation.replace(screenName, params);
+  }
+
+  const screenProps = {
+    title: 'Add Vehicle',
+    onBack: canStepBack ? goToPreviousStep : undefined,
+    actions: canStepBack && <IconButton icon={X} label="Close" onPress={navigation.goBack} />,
+    headerContent: (
+      <SegmentedProgress
+        label={STEP_LABELS[step - 1]}
+        value={`Step ${step} of ${STEP_LABELS.length}`}
+        segmentColors={STEP_LABELS.map((_, index) =>
+          index < step ? FIXED_COLORS.white : FIXED_COLORS.trackOnDark,
+        )}
+      />
+    ),
+  };
+
+  switch (step) {
+    case STEPS.customer:
+      return (
+        <CustomerListScreen
+          {...screenProps}
+          requiresActive
+          onSelect={pickCustomer}
+          onCreate={() => navigation.navigate('NewCustomer', { returnTo: 'AddVehicle' })}
+        />
+      );
+    case STEPS.device:
+      return (
+        <Screen {...screenProps}>
+          <DeviceScanner
+            acceptsUnverified
+            getRefusal={refuseUnlessUnassigned}
+            onDevice={(device) => updateDraft({ device, step: STEPS.details })}
+          />
+        </Screen>
+      );
+    case STEPS.details:
+      return <DetailsStep screenProps={screenProps} draft={draft} updateDraft={updateDraft} />;
+    default:
+      return (
+        <DocumentsStep
+          screenProps={screenProps}
+          draft={draft}
+          updateDraft={updateDraft}
+          onLeave={leaveFor}
+        />
+      );
+  }
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useWorkspace } from '../../context/workspace';
+import { generateId } from '../../utils/records';
+import { toVehicleFormValues } from '../vehicles/vehicleFormValues';
+
+export const STEPS = { customer: 1, device: 2, details: 3, documents: 4 };
+
+/** Returns the first step that still needs input, once the customer or the device has changed. */
+export function getFirstOpenStep({ customer, device }) {
+  if (!customer) {
+    return STEPS.customer;
+  }
+  return device ? STEPS.details : STEPS.device;
+}
+
+function createDraft({ customer = null, device = null, template }) {
+  return {
+    vehicleId: generateId(),
+    step: getFirstOpenStep({ customer, device }),
+    customer,
+    device,
+    details: toVehicleFormValues(template),
+    documents: {},
+  };
+}
+
+/** Holds the wizard's state. From its first change, it is stored and resumes after a restart. */
+export function useVehicleDraft(routeParams) {
+  const { draftsStore } = useWorkspace();
+  const storedDraft = useStore(draftsStore, (state) => state.vehicleDraft);
+  const [draft, setDraft] = useState(() => storedDraft ?? createDraft(routeParams));
+
+  function updateDraft(changes) {
+    const { vehicleDraft, saveVehicleDraft } = draftsStore.getState();
+    const updated = { ...(vehicleDraft ?? draft), ...changes };
+    saveVehicleDraft(updated);
+    setDraft(updated);
+  }
+
+  return {
+    draft,
+    isStored: storedDraft !== null,
+    updateDraft,
+    /** Forgets the stored draft, and leaves the screen as it is while it closes. */
+    clearDraft: () => draftsStore.getState().saveVehicleDraft(null),
+  };
+}

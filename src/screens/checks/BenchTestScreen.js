@@ -1,0 +1,22 @@
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Serial } from '../../components/Serial';
+import { CheckSummary } from './CheckSummary';
+
+export function BenchTestScreen({ navigation, route }) {
+  const { serial, result } = route.params;
+  return (
+    <Screen title="Bench test" isLive footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <ScrollContent>
+        <CheckSummary name="Bench test" result={result} subject={<Serial serial={serial} />} />
+        <Notice
+          tone="info"
+          title="A bench test isn't stored"
+          message="Once the device is in a vehicle, turn the key again for its install check."
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

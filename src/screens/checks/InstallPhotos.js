@@ -1,0 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '../../components/SectionHeader';
+import { PHOTO_KIND_LABELS } from '../../constants/labels';
+import { SPACING } from '../../constants/theme';
+import { useConfirm } from '../../context/confirmation';
+import { usePendingActions, useWorkspace } from '../../context/workspace';
+import { getPhotosQueryKey } from '../../queries/cachedRecords';
+import { applyPhotoActions } from '../../sync/pendingRecords';
+import { generateId } from '../../utils/records';
+import { PhotoSlot } from './PhotoSlot';
+
+export function InstallPhotos({ mappingId, registration }) {
+  const { api, queryClient, queue } = useWorkspace();
+  const confirm = useConfirm();
+  const actions = usePendingActions();
+  const { data } = useQuery({
+    queryKey: getPhotosQueryKey(mappingId),
+    queryFn: () => api.listInstallPhotos(mappingId),
+  });
+  const photos = applyPhotoActions(data?.items ?? [], actions, mappingId);
+
+  const discardUpload = (photo) =>
+    queue.discard(actions.find((action) => action.recordId === photo.id));
+
+  async function savePhoto(kind, file, previous) {
+    await queue.enqueue({
+      type: 'createInstallPhoto',
+      recordId: generateId(),
+      payload: { mappingId, kind },
+      file,
+      display: { subject: registration, kind },
+    });
+    // A retry of the earlier upload would otherwise replace this photo.
+    if (previous?.isLocal) {
+      await discardUpload(previous);
+    }
+  }
+
+  async function deletePhoto(photo) {
+    const title = `Delete the ${PHOTO_KIND_LABELS[photo.kind].toLowerCase()} photo?`;
+    if (
+      await confirm({
+        title,
+        message: `It will no longer be on the certificate for ${registration}.`,
+        confirmLabel: 'Delete',
+      })
+    ) {
+      await (photo.isLocal ? discardUpload(photo) : api.deleteInstallPhoto(photo.id));
+      await queryClient.invalidateQueries({ queryKey: getPhotosQueryKey(mappingId) });
+    }
+  }
+
+  return (
+    <>
+      <SectionHeader title="Install photos" />
+      <View style={styles.slots}>
+        {Object.entries(PHOTO_KIND_LABELS).map(([kind, label]) => {
+          const photo = photos.find((other) => other.kind === kind);
+          return (
+            <PhotoSlot
+              key={kind}
+              label={label}
+              photo={photo}
+              onFile={(file) => savePhoto(kind, file, photo)}
+              onDelete={() => deletePhoto(photo)}
+            />
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ slots: { flexDirection: 'row', gap: SPACING.md } });

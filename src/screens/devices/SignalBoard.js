@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { Grid } from '../../components/Grid';
+import { Notice } from '../../components/Notice';
+import { PositionCard } from './PositionCard';
+import { SignalSheet } from './SignalSheet';
+import { getSignalIcon, SIGNAL_STATUS_STYLES } from './signalStyles';
+import { SignalTile } from './SignalTile';
+
+// What an installer works on comes first. The connection has the header's badge, not a tile.
+const LEADING_KINDS = ['ignition', 'main_power', 'gps', 'gsm'];
+
+function getTileSignals(signals) {
+  const leading = LEADING_KINDS.flatMap((kind) => signals.filter((signal) => signal.kind === kind));
+  return [
+    ...leading,
+    ...signals.filter((signal) => signal.kind !== 'connection' && !leading.includes(signal)),
+  ];
+}
+
+export function SignalBoard({ device, snapshot, isLive }) {
+  const [openSignalKey, setOpenSignalKey] = useState(null);
+  const { nextStep, signals, position } = snapshot;
+  const findSignal = (key) => signals.find((signal) => signal.key === key);
+  const nextStepSignal = findSignal(nextStep.signalKey);
+  const openSignal = findSignal(openSignalKey);
+
+  return (
+    <>
+      {isLive && (
+        <Notice
+          tone={SIGNAL_STATUS_STYLES[nextStep.status].tone}
+          icon={nextStepSignal && getSignalIcon(nextStepSignal)}
+          title={nextStep.title}
+          message={nextStep.detail}
+          onPress={nextStepSignal && (() => setOpenSignalKey(nextStep.signalKey))}
+        />
+      )}
+      <Grid>
+        {getTileSignals(signals).map((signal) => (
+          <SignalTile key={signal.key} signal={signal} isLive={isLive} onOpen={setOpenSignalKey} />
+        ))}
+      </Grid>
+      {position && (
+        <PositionCard
+          position={position}
+          label={device.mapping?.vehicle.registration ?? device.serial}
+        />
+      )}
+      {openSignal && (
+        <SignalSheet
+          serial={device.serial}
+          signal={openSignal}
+          findings={snapshot.findings.filter((finding) => finding.signalKey === openSignalKey)}
+          onClose={() => setOpenSignalKey(null)}
+        />
+      )}
+    </>
+  );
+}

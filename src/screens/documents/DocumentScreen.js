@@ -1,0 +1,137 @@
+import { useState } from 'react';
+
+import { OverflowMenu } from '../../components/ActionSheet';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { DateDialog } from '../../components/DateDialog';
+import { CalendarX, Trash } from '../../components/icons';
+import { Inline } from '../../components/Inline';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { Plate } from '../../components/Plate';
+import { Screen } from '../../components/Screen';
+import { ExpiryBadge } from '../../components/statusBadges';
+import { showSavedToast, showSuccessToast } from '../../components/toasts';
+import { DOCUMENT_KIND_LABELS } from '../../constants/labels';
+import { FIXED_COLORS } from '../../constants/theme';
+import { useConfirm } from '../../context/confirmation';
+import { usePendingActions, useWorkspace } from '../../context/workspace';
+import { useRecord } from '../../hooks/useRecords';
+import { VEHICLES } from '../../queries/resources';
+import { applyDocumentActions } from '../../sync/pendingRecords';
+import { formatDate } from '../../utils/time';
+import { requiresExpiry } from '../../utils/validation';
+import { DocumentViewer } from './DocumentViewer';
+
+export function DocumentScreen({ navigation, route }) {
+  const { vehicleId, documentId } = route.params;
+  const { queue } = useWorkspace();
+  const confirm = useConfirm();
+  const query = useRecord(VEHICLES, vehicleId);
+  const documents = applyDocumentActions(
+    query.data?.documents ?? [],
+    usePendingActions(),
+    vehicleId,
+  );
+  const document = documents.find(({ id }) => id === documentId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  if (!document) {
+    return (
+      <PlaceholderScreen
+        title="Document"
+        isLive
+        query={{ ...query, error: query.data ? { code: 'not_found' } : query.error }}
+      />
+    );
+  }
+  const { kind, expiresOn } = document;
+  const { registration } = query.data;
+  const label = DOCUMENT_KIND_LABELS[kind];
+  const actionFields = { recordId: documentId, display: { subject: registration, kind } };
+
+  async function changeExpiry(date) {
+    showSavedToast(
+      await queue.submit({
+        ...actionFields,
+        type: 'updateDocument',
+        payload: { vehicleId, expiresOn: date },
+      }),
+      'Expiry date',
+    );
+  }
+
+  async function deleteDocument() {
+    if (
+      await confirm({
+        title: `Delete this ${label.toLowerCase()} of ${registration}?`,
+        message: "This can't be undone.",
+        confirmLabel: 'Delete',
+      })
+    ) {
+      navigation.goBack();
+      await queue.enqueue({ ...actionFields, type: 'deleteDocument', payload: { vehicleId } });
+      showSuccessToast('Document deleted');
+    }
+  }
+
+  return (
+    <Screen
+      title={label}
+      isLive
+      actions={
+        <OverflowMenu
+          actions={[
+            expiresOn &&
+              !requiresExpiry(kind) && {
+                icon: CalendarX,
+                title: 'Remove expiry date',
+                onPress: () => changeExpiry(null),
+              },
+            { icon: Trash, tone: 'error', title: 'Delete document', onPress: deleteDocument },
+          ]}
+        />
+      }
+      headerContent={
+        <Inline>
+          <Plate registration={registration} />
+          <AppText variant="caption" color={FIXED_COLORS.mutedOnDark}>
+            {expiresOn ? formatDate(expiresOn) : 'No expiry'}
+          </AppText>
+          <ExpiryBadge expiresOn={expiresOn} />
+        </Inline>
+      }
+      footer={
+        <ButtonRow
+          even
+          secondary={
+            <Button label="Change date" variant="secondary" onPress={() => setIsPickerOpen(true)} />
+          }
+          primary={
+            <Button
+              label="Replace"
+              onPress={() =>
+                navigation.replace('DocumentForm', {
+                  vehicleId,
+                  registration,
+                  kind,
+                  replacesDocumentId: documentId,
+                })
+              }
+            />
+          }
+        />
+      }
+    >
+      <DocumentViewer document={document} label={label} />
+      {isPickerOpen && (
+        <DateDialog
+          title="Expiry date"
+          value={expiresOn}
+          onPick={changeExpiry}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

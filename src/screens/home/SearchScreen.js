@@ -1,0 +1,100 @@
+import { Card, RowGroup } from '../../components/Card';
+import { DeviceCard } from '../../components/DeviceCard';
+import { NoMatchState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Cpu, ScanLine, Truck, Users } from '../../components/icons';
+import { Placeholder } from '../../components/Placeholder';
+import { CustomerRow, VehicleBadge, VehicleRow } from '../../components/recordRows';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SearchField } from '../../components/SearchField';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useColors } from '../../hooks/useColors';
+import { useSearchText } from '../../hooks/useSearchText';
+import { useSearchResults } from './useSearchResults';
+
+export function SearchScreen({ navigation }) {
+  const colors = useColors();
+  const { text, setText, search } = useSearchText();
+  return (
+    <Screen
+      title="Search"
+      headerContent={
+        <SearchField
+          autoFocus
+          value={text}
+          onChangeText={setText}
+          placeholder="Serial, registration or customer"
+          trailing={
+            <IconButton
+              icon={ScanLine}
+              label="Scan a device"
+              color={colors.error}
+              onPress={() => navigation.navigate('Scan')}
+            />
+          }
+        />
+      }
+    >
+      <ScrollContent>
+        {search ? (
+          <SearchResults search={search} navigate={navigation.navigate} />
+        ) : (
+          <RowGroup>
+            <Row icon={Cpu} title="Devices" subtitle="The last digits of a serial" />
+            <Row icon={Truck} title="Vehicles" subtitle="Any part of a registration" />
+            <Row icon={Users} title="Customers" subtitle="A name, company or mobile" />
+          </RowGroup>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function SearchResults({ search, navigate }) {
+  const results = useSearchResults(search);
+  if (!results.data) {
+    return <Placeholder query={results} rowCount={3} />;
+  }
+  const { devices, vehicles, customers } = results.data;
+  if (devices.length + vehicles.length + customers.length === 0) {
+    return (
+      <NoMatchState
+        search={search}
+        message={results.isFromCache ? 'Only the records on this phone were searched.' : undefined}
+      />
+    );
+  }
+  return (
+    <>
+      {vehicles.length > 0 && <SectionHeader title="Vehicles" />}
+      {vehicles.map((vehicle) => (
+        <Card key={vehicle.id}>
+          <VehicleRow
+            vehicle={vehicle}
+            badge={<VehicleBadge vehicle={vehicle} />}
+            onPress={() => navigate('VehicleDetail', { vehicleId: vehicle.id })}
+          />
+        </Card>
+      ))}
+      {devices.length > 0 && <SectionHeader title="Devices" />}
+      {devices.map((device) => (
+        <DeviceCard
+          key={device.id}
+          device={device}
+          onPress={() => navigate('DeviceLive', { serial: device.serial })}
+        />
+      ))}
+      {customers.length > 0 && <SectionHeader title="Customers" />}
+      {customers.map((customer) => (
+        <Card key={customer.id}>
+          <CustomerRow
+            customer={customer}
+            onPress={() => navigate('CustomerDetail', { customerId: customer.id })}
+          />
+        </Card>
+      ))}
+    </>
+  );
+}

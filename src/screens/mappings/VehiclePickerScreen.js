@@ -1,0 +1,67 @@
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingButton } from '../../components/FloatingButton';
+import { Plus, Truck } from '../../components/icons';
+import { PagedList } from '../../components/PagedList';
+import { VehicleBadge, VehicleRow } from '../../components/recordRows';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { showErrorToast } from '../../components/toasts';
+import { useRecordList } from '../../hooks/useRecords';
+import { useSearchText } from '../../hooks/useSearchText';
+import { VEHICLES } from '../../queries/resources';
+
+export function VehiclePickerScreen({ navigation, route }) {
+  const { device } = route.params;
+  const { text, setText, search } = useSearchText();
+  const list = useRecordList(VEHICLES, { search });
+
+  function pickVehicle({ id, registration, make, model, isLocal }) {
+    if (isLocal) {
+      showErrorToast(`${registration} can take a device once it has synced.`);
+    } else {
+      navigation.popTo(
+        'ChangeVehicle',
+        { pickedVehicle: { id, registration, make, model } },
+        { merge: true },
+      );
+    }
+  }
+
+  function addVehicle() {
+    // The wizard makes the move itself, so Change Vehicle closes with this screen.
+    navigation.pop(2);
+    navigation.navigate('AddVehicle', { device });
+  }
+
+  return (
+    <Screen
+      title="Pick a vehicle"
+      headerContent={
+        <SearchField value={text} onChangeText={setText} placeholder="Search registration" />
+      }
+    >
+      <PagedList
+        list={{ ...list, items: list.items?.filter(({ id }) => id !== device.mapping?.vehicleId) }}
+        search={search}
+        renderItem={(vehicle) => (
+          <Card>
+            <VehicleRow
+              vehicle={vehicle}
+              badge={<VehicleBadge vehicle={vehicle} />}
+              onPress={() => pickVehicle(vehicle)}
+            />
+          </Card>
+        )}
+        emptyState={
+          <EmptyState
+            icon={Truck}
+            title="No vehicle to pick"
+            message="Add the vehicle that this device is going into."
+          />
+        }
+      />
+      <FloatingButton label="Add a vehicle" icon={Plus} onPress={addVehicle} />
+    </Screen>
+  );
+}

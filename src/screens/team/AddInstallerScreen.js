@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EMAIL_INPUT_PROPS, FormField } from '../../components/FormField';
+import { ShieldCheck, Wrench } from '../../components/icons';
+import { OptionCard } from '../../components/OptionCard';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionHeader } from '../../components/SectionHeader';
+import { showSuccessToast } from '../../components/toasts';
+import { useWorkspace } from '../../context/workspace';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { describeError } from '../../utils/errors';
+import { generateId } from '../../utils/records';
+import { requireText, validateEmail } from '../../utils/validation';
+
+export function AddInstallerScreen({ navigation }) {
+  const { api, queryClient } = useWorkspace();
+  const form = useForm({ defaultValues: { name: '', email: '' } });
+  const [role, setRole] = useState('installer');
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  async function addInstaller(values) {
+    try {
+      await api.createInstaller({ id: generateId(), ...values, role });
+    } catch (error) {
+      if (error.code !== 'installer_exists') {
+        throw error;
+      }
+      form.setError('email', { message: describeError(error) });
+      return;
+    }
+    queryClient.invalidateQueries();
+    showSuccessToast(`${values.name.trim()} can now sign in by code`);
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title="Add installer"
+      footer={
+        <Button label="Add to team" needsConnection onPress={form.handleSubmit(addInstaller)} />
+      }
+    >
+      <ScrollContent>
+        <Card padded>
+          <FormField
+            form={form}
+            name="name"
+            label="Name"
+            validate={requireText('Enter their name')}
+            autoCapitalize="words"
+            autoComplete="off"
+            maxLength={120}
+            nextField="email"
+          />
+          <FormField
+            {...EMAIL_INPUT_PROPS}
+            form={form}
+            name="email"
+            label="E-mail"
+            hint="They first sign in with “E-mail me a code”."
+            validate={validateEmail}
+            autoComplete="off"
+          />
+        </Card>
+        <SectionHeader title="Role" />
+        <OptionCard
+          icon={Wrench}
+          title="Installer"
+          subtitle="Fits devices and adds customers"
+          isSelected={role === 'installer'}
+          onPress={() => setRole('installer')}
+        />
+        <OptionCard
+          icon={ShieldCheck}
+          title="Admin"
+          subtitle="Also manages the team and sees the log"
+          isSelected={role === 'admin'}
+          onPress={() => setRole('admin')}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

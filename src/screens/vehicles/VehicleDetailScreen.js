@@ -1,0 +1,111 @@
+import { useStore } from 'zustand';
+
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { DetailList } from '../../components/DetailList';
+import { IconButton } from '../../components/IconButton';
+import { Link, Pencil, Unlink } from '../../components/icons';
+import { Placeholder } from '../../components/Placeholder';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { DeviceRow } from '../../components/recordRows';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionHeader } from '../../components/SectionHeader';
+import { VEHICLE_TYPE_LABELS } from '../../constants/labels';
+import { useWorkspace } from '../../context/workspace';
+import { useRecord } from '../../hooks/useRecords';
+import { VEHICLES } from '../../queries/resources';
+import { describeMappingPeriod } from '../../utils/mappings';
+import { formatDate } from '../../utils/time';
+import { DocumentList } from '../documents/DocumentList';
+import { VehicleCard } from './VehicleCard';
+import { VehicleMenu } from './VehicleMenu';
+
+const TITLE = 'Vehicle';
+
+export function VehicleDetailScreen({ navigation, route }) {
+  const { vehicleId } = route.params;
+  const query = useRecord(VEHICLES, vehicleId);
+  const vehicle = query.data;
+  const scannedSerial = useStore(
+    useWorkspace().draftsStore,
+    (state) => state.scannedSerials[vehicle?.registration],
+  );
+
+  if (!vehicle) {
+    return <PlaceholderScreen title={TITLE} query={query} />;
+  }
+  const fitDevice = () => navigation.navigate('FitDevice', { vehicleId, serial: scannedSerial });
+
+  return (
+    <Screen
+      title={TITLE}
+      actions={
+        <>
+          <IconButton
+            icon={Pencil}
+            label="Edit vehicle"
+            onPress={() => navigation.navigate('EditVehicle', { vehicleId })}
+          />
+          <VehicleMenu vehicle={vehicle} />
+        </>
+      }
+      footer={
+        !vehicle.fittedDevice && (
+          <Button
+            label="Fit device"
+            icon={Link}
+            needsConnection
+            disabled={vehicle.isLocal}
+            onPress={fitDevice}
+          />
+        )
+      }
+    >
+      <ScrollContent onRefresh={query.refetch}>
+        <VehicleCard vehicle={vehicle} scannedSerial={scannedSerial} />
+        {/* A vehicle that is known only from a list has no documents or mappings yet. */}
+        {vehicle.documents ? (
+          <DocumentList vehicle={vehicle} />
+        ) : (
+          <Placeholder query={query} rowCount={2} />
+        )}
+        {vehicle.mappings?.length > 0 && (
+          <MappingHistory
+            mappings={vehicle.mappings}
+            onOpen={(mappingId) => navigation.navigate('Installation', { mappingId })}
+          />
+        )}
+        <SectionHeader title="Details" />
+        <DetailList
+          entries={[
+            { label: 'Type', value: VEHICLE_TYPE_LABELS[vehicle.type] },
+            { label: 'Chassis no.', value: vehicle.chassisNo },
+            { label: 'Engine no.', value: vehicle.engineNo },
+            { label: 'Added', value: vehicle.createdAt && formatDate(vehicle.createdAt) },
+          ]}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function MappingHistory({ mappings, onOpen }) {
+  return (
+    <>
+      <SectionHeader title="Device history" />
+      <RowGroup>
+        {mappings.map((mapping) => (
+          <DeviceRow
+            key={mapping.id}
+            device={{ serial: mapping.deviceSerial }}
+            icon={mapping.endedAt ? Unlink : Link}
+            tone={mapping.endedAt ? 'neutral' : 'success'}
+            subtitle={describeMappingPeriod(mapping)}
+            onPress={() => onOpen(mapping.id)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { VEHICLE_TYPE_ICONS } from '../../components/icons';
+import { Touchable } from '../../components/Touchable';
+import { VEHICLE_TYPE_LABELS } from '../../constants/labels';
+import { FIXED_COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
+import { useColors } from '../../hooks/useColors';
+
+const SHORT_LABELS = { ...VEHICLE_TYPE_LABELS, two_wheeler: '2-wheel' };
+
+export function VehicleTypePicker({ control }) {
+  const colors = useColors();
+  const { field } = useController({ control, name: 'type' });
+
+  return (
+    <View role="radiogroup" aria-label="Vehicle type" style={styles.options}>
+      {Object.entries(VEHICLE_TYPE_ICONS).map(([type, Icon]) => {
+        const isSelected = type === field.value;
+        const color = isSelected ? colors.error : colors.text;
+        const surface = isSelected
+          ? { borderColor: FIXED_COLORS.brand, backgroundColor: colors.errorTint }
+          : { borderColor: colors.border };
+        return (
+          <Touchable
+            key={type}
+            role="radio"
+            aria-label={VEHICLE_TYPE_LABELS[type]}
+            aria-checked={isSelected}
+            onPress={() => {
+              field.onChange(type);
+            }}
+            style={[styles.option, surface]}
+          >
+            <Icon size={22} color={color} />
+            <AppText variant="badge" color={color}>
+              {SHORT_LABELS[type]}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    marginTop: SPACING.xs,
+    marginHorizontal: -SPACING.xs,
+  },
+  option: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,107 @@
+import { createStore } from 'zustand';
+
+import { createApi } from '../api';
+import { createClient } from '../api/client';
+import { cacheSyncedRecord } from '../queries/cachedRecords';
+import { createReadCache } from '../queries/readCache';
+import { createDraftsStore } from '../stores/drafts';
+import { createLiveSignalsStore } from '../stores/liveSignals';
+import { getOwnerKey } from '../stores/session';
+import { createStoredValue, persistStore } from '../stores/storedValue';
+import { createQueue } from '../sync/queue';
+import { sendAction } from '../sync/sendAction';
+import { createAttachments } from './attachments';
+
+/**
+ * Creates everything that belongs to one signed-in installer. It holds only that installer's token
+ * and storage keys, so it can never show or send another's work.
+ */
+export function createWorkspace(services, session) {
+  const { apiUrl, adapters, reportError, sessionStore, networkStore, serverClockStore } = services;
+  const ownerKey = getOwnerKey(session);
+  const createOwnValue = (name) => createStoredValue(adapters.storage, `${name}.${ownerKey}`);
+
+  const profileStore = createStore(() => session);
+  const getToken = () => profileStore.getState().token;
+  const isCurrentToken = (token) => sessionStore.getState().session?.token === token;
+  const api = createApi(
+    createClient({
+      apiUrl,
+      getToken,
+      onServerTime: serverClockStore.getState().observeServerTime,
+      onTokenRejected(token) {
+        if (isCurrentToken(token)) {
+          sessionStore
+            .getState()
+            .clearSession({ expiredEmail: session.installer.email })
+            .catch(reportError);
+        }
+      },
+    }),
+  );
+
+  const readCache = createReadCache(adapters.storage, `readCache.${ownerKey}`);
+  const { queryClient } = readCache;
+  const liveSignalsStore = createLiveSignalsStore();
+  const draftsStore = createDraftsStore();
+  const attachments = createAttachments({ apiUrl, getToken, ownerKey, files: adapters.files });
+  const queue = createQueue({
+    storedActions: createOwnValue('pendingActions'),
+    networkStore,
+    reportError,
+    send: (action, onProgress) => sendAction({ api, files: adapters.files }, action, onProgress),
+    onSynced(action, record) {
+      cacheSyncedRecord(queryClient, action, record);
+      queryClient.invalidateQueries();
+    },
+  });
+  let subscriptions = [];
+
+  function listFilesInUse() {
+    const draftDocuments = Object.values(draftsStore.getState().vehicleDraft?.documents ?? {});
+    return [...queue.store.getState().actions, ...draftDocuments].map(({ file }) => file?.name);
+  }
+
+  return {
+    api,
+    getToken,
+    queryClient,
+    queue,
+    attachments,
+    profileStore,
+    liveSignalsStore,
+    draftsStore,
+
+    /** Takes a newer profile or token for this installer, unless they have signed out meanwhile. */
+    async updateSession(changes) {
+      if (isCurrentToken(getToken())) {
+        profileStore.setState(changes);
+        await sessionStore.getState().saveSession(profileStore.getState());
+      }
+    },
+
+    /** Rejects if unsent work can't be read, rather than start without it and overwrite it. */
+    async open() {
+      subscriptions = await Promise.all([
+        persistStore(draftsStore, createOwnValue('drafts'), reportError),
+        persistStore(liveSignalsStore, createOwnValue('liveSignals'), reportError),
+      ]);
+      await readCache.restore().catch(reportError);
+      await queue.start();
+      await attachments.deleteUnusedFiles(listFilesInUse()).catch(reportError);
+    },
+
+    /** Clears what the server can give again. Pending actions and drafts stay for the next sign-in. */
+    async close() {
+      queue.stop();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      await Promise.all([
+        readCache.clear(),
+        createOwnValue('liveSignals').remove(),
+        attachments.deleteUnusedFiles(listFilesInUse()),
+        adapters.files.clearDownloads(),
+        adapters.reminders.replaceAll([]),
+      ]);
+    },
+  };
+}

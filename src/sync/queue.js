@@ -1,0 +1,110 @@
+import { createPendingActionsStore } from '../stores/pendingActions';
+import { generateId } from '../utils/records';
+import { appendAction, getBlockedActions, getDependents, repointActions } from './actionOrder';
+import { createSender } from './sender';
+
+// How long a form waits for the server before it leaves its action to sync in the background.
+const SUBMIT_TIMEOUT_MS = 8000;
+
+/** The one path for every create and edit, online or not. */
+export function createQueue({ storedActions, networkStore, send, onSynced, reportError }) {
+  const store = createPendingActionsStore(storedActions);
+  const { restoreActions, updateActions } = store.getState();
+  const outcomeListeners = new Map();
+  const sender = createSender({
+    store,
+    networkStore,
+    send,
+    onSynced,
+    reportError,
+    onAttempted: (action, outcome) => outcomeListeners.get(action.id)?.(outcome),
+  });
+
+  /** Stores actions. Rejects, with nothing changed, if the phone's storage refuses them. */
+  function enqueue(...inputs) {
+    const createdAt = new Date().toISOString();
+    const added = inputs.map((input) => ({
+      id: generateId(),
+      ...input,
+      createdAt,
+      attempts: 0,
+      failure: null,
+    }));
+    return updateActions((actions) => added.reduce(appendAction, actions));
+  }
+
+  function canSendNow(id) {
+    const { actions } = store.getState();
+    const action = actions.find((other) => other.id === id);
+    return (
+      networkStore.getState().isOnline && action && !getBlockedActions(actions).includes(action)
+    );
+  }
+
+  async function waitForFirstOutcome(input, id) {
+    let timer;
+    const outcome = new Promise((resolve) => {
+      outcomeListeners.set(id, resolve);
+      timer = setTimeout(() => resolve({}), SUBMIT_TIMEOUT_MS);
+    });
+    try {
+      await enqueue({ ...input, id });
+      return canSendNow(id) ? await outcome : {};
+    } finally {
+      clearTimeout(timer);
+      outcomeListeners.delete(id);
+    }
+  }
+
+  /**
+   * Stores a form's action and waits briefly for the server.
+   *
+   * @returns {Promise<object | null>} The server's record, or null if the action is still queued.
+   *   If the server refuses it, it leaves the queue and this rejects, for the form to show why.
+   */
+  async function submit(input) {
+    const id = generateId();
+    const { record = null, error } = await waitForFirstOutcome(input, id);
+    if (error && !error.isRetryable && error.status !== 401) {
+      await updateActions((actions) => actions.filter((action) => action.id !== id));
+      throw error;
+    }
+    return record;
+  }
+
+  return {
+    store,
+    enqueue,
+    submit,
+    stop: sender.stop,
+
+    async start() {
+      await restoreActions();
+      sender.start();
+    },
+
+    retry: ({ id }) =>
+      updateActions((actions) =>
+        actions.map((action) =>
+          action.id === id ? { ...action, attempts: 0, failure: null } : action,
+        ),
+      ),
+
+    /** Removes an action, and those that need its record. */
+    discard: (discarded) =>
+      updateActions((actions) => {
+        const dependents = getDependents(actions, discarded);
+        return actions.filter(
+          (action) => action.id !== discarded.id && !dependents.includes(action),
+        );
+      }),
+
+    /** Resolves a duplicate customer or vehicle in favour of the one on the server. */
+    adoptExistingRecord(duplicate) {
+      const { customerId, vehicleId } = duplicate.failure.details;
+      return updateActions((actions) =>
+        repointActions(actions, duplicate, customerId ?? vehicleId),
+      );
+    },
+  };
+}
