@@ -2,10 +2,14 @@
 package config
 
 import (
+	"crypto/tls"
 	"errors"
 	"fmt"
+	"net"
 	"net/netip"
 	"net/url"
+	"reflect"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -50,6 +54,12 @@ func LoadDatabase() (Database, error) {
 // LoadServer reads and validates the settings of the serve command.
 func LoadServer() (Server, error) {
 	settings, err := env.ParseAs[Server]()
+	// The library's parse error names the struct field, which the operator does not know.
+	if parseErr, ok := errors.AsType[env.ParseError](err); ok {
+		field, _ := reflect.TypeFor[Server]().FieldByName(parseErr.Name)
+		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+		return Server{}, fmt.Errorf("parse %s: %w", name, parseErr.Err)
+	}
 	if err != nil {
 		return Server{}, err
 	}
@@ -57,11 +67,14 @@ func LoadServer() (Server, error) {
 }
 
 func (s Server) validate() error {
-	listenHost := (&url.URL{Host: s.ListenAddress}).Hostname()
+	listenHost, _, err := net.SplitHostPort(s.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("parse LISTEN_ADDRESS: %w", err)
+	}
 	switch {
 	case len(s.JWTSecret) < minSecretBytes:
 		return fmt.Errorf("JWT_SECRET has %d bytes and needs %d or more", len(s.JWTSecret), minSecretBytes)
-	case s.PublicURL.Host == "" || (s.PublicURL.Scheme != "https" && !IsLoopbackHost(s.PublicURL.Hostname())):
+	case !isSecureURL(s.PublicURL):
 		return fmt.Errorf("PUBLIC_URL %q must start with https://", s.PublicURL.String())
 	case (s.TLSCertFile == "") != (s.TLSKeyFile == ""):
 		return errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set together")
@@ -69,8 +82,17 @@ func (s Server) validate() error {
 		return fmt.Errorf(
 			"LISTEN_ADDRESS %q is not loopback: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXY_CIDRS",
 			s.ListenAddress)
+	case s.TLSCertFile != "":
+		if _, err := tls.LoadX509KeyPair(s.TLSCertFile, s.TLSKeyFile); err != nil {
+			return fmt.Errorf("load TLS_CERT_FILE %q and TLS_KEY_FILE %q: %w", s.TLSCertFile, s.TLSKeyFile, err)
+		}
 	}
 	return nil
+}
+
+func isSecureURL(location url.URL) bool {
+	host := location.Hostname()
+	return (location.Scheme == "https" && host != "") || (location.Scheme == "http" && IsLoopbackHost(host))
 }
 
 // IsLoopbackHost reports whether a host name or address stays on this machine.
