@@ -6,11 +6,14 @@ import (
 	"cmp"
 	"context"
 	"crypto/tls"
+	"encoding/base64"
 	"errors"
 	"fmt"
 	"net"
 	netmail "net/mail"
 	"net/url"
+	"slices"
+	"strings"
 
 	gomail "github.com/wneessen/go-mail"
 
@@ -21,8 +24,10 @@ var defaultPorts = map[string]string{"smtp": "587", "smtps": "465"}
 
 // Sender delivers messages through one SMTP server.
 type Sender struct {
-	server *url.URL
-	from   *netmail.Address
+	server      *url.URL
+	dialAddress string
+	tlsConfig   *tls.Config
+	from        *netmail.Address
 }
 
 // NewSender validates the SMTP_URL and MAIL_FROM settings. It opens no connection.
@@ -36,7 +41,12 @@ func NewSender(smtpURL, from string) (*Sender, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse MAIL_FROM %q: %w", from, err)
 	}
-	return &Sender{server: server, from: fromAddress}, nil
+	return &Sender{
+		server:      server,
+		dialAddress: net.JoinHostPort(server.Hostname(), cmp.Or(server.Port(), defaultPorts[server.Scheme])),
+		tlsConfig:   &tls.Config{ServerName: server.Hostname()},
+		from:        fromAddress,
+	}, nil
 }
 
 // Send delivers one message, and gives up when ctx ends.
@@ -59,7 +69,7 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 func (s *Sender) encodeMessage(message Message) (*gomail.Msg, error) {
 	encoded := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	encoded.FromMailAddress(s.from)
-	encoded.Subject(message.Subject)
+	encoded.Subject(escapeEncodedWords(message.Subject))
 	err := errors.Join(
 		encoded.To(message.To),
 		encoded.SetBodyTextTemplate(textTemplate, message),
@@ -71,22 +81,36 @@ func (s *Sender) encodeMessage(message Message) (*gomail.Msg, error) {
 	return encoded, err
 }
 
+// escapeEncodedWords keeps text that resembles an RFC 2047 encoded word from being decoded by the
+// recipient. go-mail encodes a header only if it has control or non-ASCII characters.
+func escapeEncodedWords(text string) string {
+	if !strings.Contains(text, "=?") {
+		return text
+	}
+	const runesPerWord = 11 // A word holds at most 45 bytes.
+	var words []string
+	for chunk := range slices.Chunk([]rune(text), runesPerWord) {
+		words = append(words, "=?UTF-8?b?"+base64.StdEncoding.EncodeToString([]byte(string(chunk)))+"?=")
+	}
+	return strings.Join(words, " ")
+}
+
 func (s *Sender) newClient(ctx context.Context) (*gomail.Client, error) {
 	options := []gomail.Option{
 		gomail.WithDialContextFunc(func(context.Context, string, string) (net.Conn, error) { return s.dial(ctx) }),
+		gomail.WithTLSConfig(s.tlsConfig),
 	}
-	authType := gomail.SMTPAuthAutoDiscover
 	switch {
 	case s.server.Scheme == "smtps":
 		options = append(options, gomail.WithSSL())
 	case config.IsLoopbackHost(s.server.Hostname()):
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
-		authType = gomail.SMTPAuthPlainNoEnc
 	default:
 		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
 	}
 	if password, ok := s.server.User.Password(); ok {
-		options = append(options, gomail.WithSMTPAuth(authType),
+		// Auto-discovery would reject both mechanisms for smtps, since it takes dial's connection as unencrypted.
+		options = append(options, gomail.WithOpportunisticSMTPAuth(gomail.SMTPAuthPlain, gomail.SMTPAuthLogin),
 			gomail.WithUsername(s.server.User.Username()), gomail.WithPassword(password))
 	}
 	return gomail.NewClient(s.server.Hostname(), options...)
@@ -94,14 +118,13 @@ func (s *Sender) newClient(ctx context.Context) (*gomail.Client, error) {
 
 // dial opens a connection that closes when ctx ends, since go-mail does not watch ctx once connected.
 func (s *Sender) dial(ctx context.Context) (net.Conn, error) {
-	address := net.JoinHostPort(s.server.Hostname(), cmp.Or(s.server.Port(), defaultPorts[s.server.Scheme]))
-	connection, err := new(net.Dialer).DialContext(ctx, "tcp", address)
+	connection, err := new(net.Dialer).DialContext(ctx, "tcp", s.dialAddress)
 	if err != nil {
 		return nil, err
 	}
 	context.AfterFunc(ctx, func() { connection.Close() })
 	if s.server.Scheme == "smtps" {
-		return tls.Client(connection, &tls.Config{ServerName: s.server.Hostname()}), nil
+		return tls.Client(connection, s.tlsConfig), nil
 	}
 	return connection, nil
 }
