@@ -9,6 +9,8 @@ import (
 	"net/url"
 	"os"
 	"path"
+	"path/filepath"
+	"runtime"
 
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
@@ -19,6 +21,9 @@ import (
 	"trackwright/internal/apperror"
 	"trackwright/internal/database"
 )
+
+// keySegmentCount is the number of path segments in a key from generateKey.
+const keySegmentCount = 3
 
 var errUnavailable = apperror.New(api.ErrorCodeUnavailable, "the file store is unavailable")
 
@@ -109,11 +114,29 @@ func (s *Store) writeFile(ctx context.Context, key string, upload Upload) error 
 		return err
 	}
 	_, err = io.Copy(writer, io.NewSectionReader(upload.content, 0, upload.Size))
-	// fileblob never syncs, so a power cut could otherwise lose an acknowledged file.
-	if err == nil && localFile != nil {
-		err = localFile.Sync()
+	if err != nil || localFile == nil {
+		return errors.Join(err, writer.Close())
 	}
-	return errors.Join(err, writer.Close())
+	// fileblob never syncs, so a power cut could otherwise lose an acknowledged file.
+	return errors.Join(localFile.Sync(), writer.Close(), syncParentDirectories(localFile.Name()))
+}
+
+// syncParentDirectories makes a file's rename durable, and the creation of its key's directories.
+func syncParentDirectories(filePath string) error {
+	if runtime.GOOS == "windows" {
+		return nil // Windows cannot sync a directory.
+	}
+	for range keySegmentCount {
+		filePath = filepath.Dir(filePath)
+		directory, err := os.Open(filePath)
+		if err != nil {
+			return err
+		}
+		if err := errors.Join(directory.Sync(), directory.Close()); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // OpenFile opens the file with that key. The caller closes its Content.
