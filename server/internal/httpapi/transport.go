@@ -26,13 +26,21 @@ func getClientAddress(r *http.Request, trustedProxies []netip.Prefix) netip.Addr
 	client := getPeerAddress(r)
 	hops := strings.Split(strings.Join(r.Header.Values("X-Forwarded-For"), ","), ",")
 	for _, hop := range slices.Backward(hops) {
-		forwarded, err := netip.ParseAddr(strings.TrimSpace(hop))
+		forwarded, err := parseForwardedAddress(strings.TrimSpace(hop))
 		if err != nil || !isTrusted(client, trustedProxies) {
 			break
 		}
 		client = forwarded.Unmap()
 	}
 	return client
+}
+
+// parseForwardedAddress also takes the address:port form that some load balancers write.
+func parseForwardedAddress(hop string) (netip.Addr, error) {
+	if addressAndPort, err := netip.ParseAddrPort(hop); err == nil {
+		return addressAndPort.Addr(), nil
+	}
+	return netip.ParseAddr(hop)
 }
 
 func getPeerAddress(r *http.Request) netip.Addr {
