@@ -2,6 +2,7 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -18,8 +19,8 @@ import (
 )
 
 const (
-	defaultPoolSize = 16
-	connectTimeout  = 5 * time.Second
+	defaultPoolSize       = 16
+	defaultConnectTimeout = 5 * time.Second
 )
 
 // DB is a pool that is reached only with or without the row policies, never by accident.
@@ -37,7 +38,7 @@ func Open(ctx context.Context, url string) (*DB, error) {
 	if !strings.Contains(url, "pool_max_conns") {
 		config.MaxConns = defaultPoolSize
 	}
-	config.ConnConfig.ConnectTimeout = connectTimeout
+	config.ConnConfig.ConnectTimeout = cmp.Or(config.ConnConfig.ConnectTimeout, defaultConnectTimeout)
 	// Compiling a plan takes longer than any of this server's queries.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
 

@@ -7,6 +7,7 @@ import (
 	"io/fs"
 	"log/slog"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
@@ -45,6 +46,19 @@ func (db *DB) Migrate(ctx context.Context) error {
 	defer provider.Close()
 	if _, err := provider.Up(ctx); err != nil {
 		return fmt.Errorf("migrate schema: %w", err)
+	}
+	return db.checkTenantRole(ctx)
+}
+
+// checkTenantRole detects a dump that was restored without the cluster-wide role or its grants. The
+// server would otherwise report that it is ready, and fail every dealer's request.
+func (db *DB) checkTenantRole(ctx context.Context) error {
+	err := db.WithDealerTx(ctx, uuid.Nil, func(tx *Tx) error {
+		_, err := tx.ListDealers(ctx)
+		return err
+	})
+	if err != nil {
+		return fmt.Errorf("read as role trackwright_tenant, which must exist before a restore and be granted to DATABASE_URL's user: %w", err)
 	}
 	return nil
 }
