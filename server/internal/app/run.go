@@ -10,16 +10,18 @@ import (
 	"sync"
 	"time"
 
+	"github.com/samber/lo"
 	"golang.org/x/sync/errgroup"
 )
 
 const (
-	readHeaderTimeout = 5 * time.Second
-	readTimeout       = 15 * time.Second
-	writeTimeout      = time.Minute
-	idleTimeout       = 2 * time.Minute
-	maxHeaderBytes    = 16 << 10
-	shutdownTimeout   = 10 * time.Second
+	readHeaderTimeout  = 5 * time.Second
+	readTimeout        = 15 * time.Second
+	writeTimeout       = time.Minute
+	idleTimeout        = 2 * time.Minute
+	maxHeaderBytes     = 16 << 10
+	shutdownTimeout    = 10 * time.Second
+	streamCloseTimeout = 2 * time.Second
 )
 
 // Run serves on the listener until ctx ends, then lets running requests and jobs finish.
@@ -27,10 +29,11 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	defer a.files.Close()
 
 	// Requests that are draining still need the writer, so it outlives ctx. Ending workCtx also
-	// closes the open streams, which http.Server.Shutdown leaves alone.
+	// closes the open streams, which http.Server.Shutdown neither closes nor waits for.
 	workCtx, stopWork := context.WithCancel(context.WithoutCancel(ctx))
-	var workers sync.WaitGroup
+	var workers, handlers sync.WaitGroup
 	defer workers.Wait()
+	defer waitWithTimeout(&handlers, streamCloseTimeout)
 	defer stopWork()
 	workers.Go(func() { a.hub.Run(workCtx) })
 	workers.Go(func() { a.server.IngestKeys.Run(workCtx) })
@@ -40,15 +43,19 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	}
 	workers.Go(func() { <-a.jobs.Stopped() })
 
-	apiServer := a.newHTTPServer(workCtx, a.Handler)
+	apiServer := a.newHTTPServer(workCtx, trackHandlers(&handlers, a.Handler))
 	metricsServer := a.newHTTPServer(workCtx, a.server.Metrics.NewHandler())
-	metricsServer.Addr = a.settings.MetricsAddress
 
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return a.serveAPI(apiServer, listener) })
-	if metricsServer.Addr != "" {
-		group.Go(metricsServer.ListenAndServe)
+	if a.settings.MetricsAddress != "" {
+		metricsListener, err := net.Listen("tcp", a.settings.MetricsAddress)
+		if err != nil {
+			return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+		}
+		a.server.Logger.Info("serving metrics", "address", metricsListener.Addr().String())
+		group.Go(func() error { return metricsServer.Serve(metricsListener) })
 	}
+	group.Go(func() error { return a.serveAPI(apiServer, listener) })
 	<-ctx.Done()
 
 	shutdownCtx, cancel := context.WithTimeout(workCtx, shutdownTimeout)
@@ -60,6 +67,21 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 		return err
 	}
 	return nil
+}
+
+func trackHandlers(handlers *sync.WaitGroup, next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		handlers.Add(1)
+		defer handlers.Done()
+		next.ServeHTTP(w, r)
+	})
+}
+
+func waitWithTimeout(group *sync.WaitGroup, timeout time.Duration) {
+	select {
+	case <-lo.Async0(group.Wait):
+	case <-time.After(timeout):
+	}
 }
 
 func (a *App) serveAPI(server *http.Server, listener net.Listener) error {
