@@ -3,11 +3,13 @@ package main
 import (
 	"fmt"
 	"strconv"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/spf13/cobra"
 
+	"trackwright/internal/apperror"
 	"trackwright/internal/database"
 	"trackwright/internal/database/dbgen"
 	"trackwright/internal/dealer"
@@ -52,6 +54,9 @@ func newDealerUpdateCommand() *cobra.Command {
 	var name, timeZone string
 	var canAddStock bool
 	command := newDatabaseCommand("update", "Change a dealer", func(command *cobra.Command, db *database.DB) error {
+		if command.Flags().Changed("name") && strings.TrimSpace(name) == "" {
+			return apperror.Invalid("name", "must not be blank")
+		}
 		changes := dbgen.UpdateDealerParams{ID: id, Name: lo.EmptyableToPtr(name), TimeZone: lo.EmptyableToPtr(timeZone)}
 		if command.Flags().Changed("can-add-stock") {
 			changes.CanAddStock = &canAddStock

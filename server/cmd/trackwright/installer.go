@@ -10,6 +10,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"trackwright/internal/api"
+	"trackwright/internal/apperror"
 	"trackwright/internal/database"
 	"trackwright/internal/secret"
 	"trackwright/internal/team"
@@ -46,6 +47,9 @@ func newInstallerCreateCommand() *cobra.Command {
 func newInstallerListCommand() *cobra.Command {
 	var dealerID uuid.UUID
 	command := newDatabaseCommand("list", "List a dealer's installers", func(command *cobra.Command, db *database.DB) error {
+		if _, err := db.SystemQueries().GetDealer(command.Context(), dealerID); err != nil {
+			return apperror.MapNoRows(err, "dealer")
+		}
 		installers := team.Service{DB: db}
 		var rows [][]string
 		for cursor := new(""); cursor != nil; {
