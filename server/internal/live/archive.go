@@ -41,23 +41,28 @@ func (s *Service) ArchiveSlot(ctx context.Context, slot int) error {
 		if _, err := tx.SQL.Exec(ctx, "LOCK TABLE "+partition+" IN EXCLUSIVE MODE"); err != nil {
 			return err
 		}
-		for afterDeviceID := uuid.Nil; ; {
-			chunk, err := readChunk(ctx, tx, partition, afterDeviceID)
-			if err != nil || (len(chunk) == 0 && afterDeviceID == uuid.Nil) {
-				return err
-			}
-			if len(chunk) == 0 {
-				break
-			}
-			if err := mergeChunk(ctx, tx, chunk); err != nil {
-				return err
-			}
-			afterDeviceID = chunk[len(chunk)-1].DeviceID
+		deviceCount, err := mergePartition(ctx, tx, partition)
+		if err != nil || deviceCount == 0 {
+			return err
 		}
 		// Readers queue behind a waiting TRUNCATE, so it gives up if a backup holds the partition.
-		_, err := tx.SQL.Exec(ctx, "SET LOCAL lock_timeout = '1s'; TRUNCATE "+partition)
+		_, err = tx.SQL.Exec(ctx, "SET LOCAL lock_timeout = '1s'; TRUNCATE "+partition)
 		return err
 	})
+}
+
+func mergePartition(ctx context.Context, tx *database.Tx, partition string) (deviceCount int, err error) {
+	afterDeviceID := uuid.Nil
+	for {
+		chunk, err := readChunk(ctx, tx, partition, afterDeviceID)
+		if err != nil || len(chunk) == 0 {
+			return deviceCount, err
+		}
+		if err := mergeChunk(ctx, tx, chunk); err != nil {
+			return deviceCount, err
+		}
+		deviceCount, afterDeviceID = deviceCount+len(chunk), chunk[len(chunk)-1].DeviceID
+	}
 }
 
 type deviceReports struct {
@@ -102,7 +107,9 @@ func mergeChunk(ctx context.Context, tx *database.Tx, chunk []deviceReports) err
 		timeline := telemetry.NewTimeline(archivedByDevice[device.DeviceID].Snapshot)
 		timeline.Add(reports...)
 		snapshot := timeline.GetSnapshot()
-		records[index] = snapshotRecord{device.DeviceID, device.DealerID, snapshot.ReceivedAt, snapshot}
+		// pgx truncated the report's received_at, and PostgreSQL would round this one.
+		receivedAt := snapshot.ReceivedAt.Truncate(time.Microsecond)
+		records[index] = snapshotRecord{device.DeviceID, device.DealerID, receivedAt, snapshot}
 	}
 	encodedRecords, err := json.Marshal(records)
 	if err != nil {

@@ -44,11 +44,15 @@ func LoadFeed(ctx context.Context, tx *database.Tx, device dbgen.Device) (*Feed,
 
 // Evaluate judges the device's signals at now.
 func (f *Feed) Evaluate(now time.Time) api.LiveSnapshot {
-	return f.timeline.Evaluate(f.device.Serial, telemetry.Settings{
+	return f.timeline.Evaluate(f.device.Serial, f.getSettings(), now)
+}
+
+func (f *Feed) getSettings() telemetry.Settings {
+	return telemetry.Settings{
 		RequiredSignals:      f.device.RequiredSignals,
 		UnsupportedSignals:   f.device.UnsupportedSignals,
 		CheckWindowStartedAt: lo.FromPtr(f.device.CheckWindowStartedAt),
-	}, now)
+	}
 }
 
 func (f *Feed) readNewReports(ctx context.Context, queries *dbgen.Queries) ([]*telemetry.Report, error) {
@@ -70,7 +74,7 @@ func (f *Feed) readNewReports(ctx context.Context, queries *dbgen.Queries) ([]*t
 
 // compact bounds the feed's memory. Its calls must be further apart than a batch takes to commit.
 func (f *Feed) compact(now time.Time) {
-	f.timeline.Compact(now)
+	f.timeline.Compact(f.getSettings(), now)
 	f.settledSequence = f.nextSettledSequence
 	f.nextSettledSequence = max(f.settledSequence, lo.Max(f.recentSequences))
 	f.recentSequences = slices.DeleteFunc(f.recentSequences, func(sequence int64) bool { return sequence <= f.settledSequence })

@@ -24,9 +24,14 @@ func (s *Service) Stream(ctx context.Context, actor identity.Actor, watched api.
 	defer unsubscribeReports()
 	changes, unsubscribeChanges := s.Hub.Subscribe(pubsub.DeviceTopic(watched.ID), pubsub.InstallerTopic(actor.InstallerID))
 	defer unsubscribeChanges()
-	heartbeat := time.NewTicker(heartbeatInterval)
+	// A ticker would fire twice in quick succession after a slow send, which compact forbids.
+	heartbeat := time.NewTimer(heartbeatInterval)
 	defer heartbeat.Stop()
 
+	// A session that ended after the handshake and before the subscription sends no signal.
+	if err := s.checkSession(ctx, s.DB.SystemQueries(), actor); err != nil {
+		return err
+	}
 	feed, err := s.loadFeed(ctx, actor, watched.Serial)
 	for err == nil {
 		if err := send(feed.Evaluate(s.Now())); err != nil {
@@ -42,6 +47,7 @@ func (s *Service) Stream(ctx context.Context, actor identity.Actor, watched api.
 		case <-heartbeat.C:
 			err = s.refreshFeed(ctx, actor, feed)
 			feed.compact(s.Now())
+			heartbeat.Reset(heartbeatInterval)
 		}
 	}
 	return err
@@ -55,14 +61,10 @@ func (s *Service) addNewReports(ctx context.Context, feed *Feed) error {
 	return err
 }
 
-// refreshFeed checks that the session still stands, and reads the device's settings again.
+// refreshFeed checks that the session is still valid, and reads the device's settings again.
 func (s *Service) refreshFeed(ctx context.Context, actor identity.Actor, feed *Feed) error {
-	err := s.DB.WithDealerTx(ctx, actor.DealerID, func(tx *database.Tx) error {
-		_, err := tx.GetInstallerSession(ctx, dbgen.GetInstallerSessionParams{ID: actor.SessionID, Now: s.Now()})
-		if database.IsNotFound(err) {
-			return apperror.New(api.ErrorCodeUnauthenticated, "the session has ended")
-		}
-		if err != nil {
+	err := s.DB.WithDealerTx(ctx, actor.DealerID, func(tx *database.Tx) (err error) {
+		if err := s.checkSession(ctx, tx.Queries, actor); err != nil {
 			return err
 		}
 		feed.device, err = device.FindRow(ctx, tx, feed.device.Serial)
@@ -72,4 +74,12 @@ func (s *Service) refreshFeed(ctx context.Context, actor identity.Actor, feed *F
 		return err
 	}
 	return s.addNewReports(ctx, feed)
+}
+
+func (s *Service) checkSession(ctx context.Context, queries *dbgen.Queries, actor identity.Actor) error {
+	_, err := queries.GetInstallerSession(ctx, dbgen.GetInstallerSessionParams{ID: actor.SessionID, Now: s.Now()})
+	if database.IsNotFound(err) {
+		return apperror.New(api.ErrorCodeUnauthenticated, "the session has ended")
+	}
+	return err
 }

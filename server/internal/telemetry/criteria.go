@@ -34,7 +34,7 @@ func describeSignal[Value any](w *window, kind api.SignalKind, latest Sample[Val
 	text := signalTexts[kind]
 	signal := api.Signal{
 		Key: string(kind), Kind: kind, Label: text.label, Requirement: text.requirement,
-		Required: true, Status: api.SignalStatusPending, Availability: w.getMissingAvailability(),
+		Required: true, Status: api.SignalStatusPending, Availability: w.getMissingAvailability(w.start),
 	}
 	if latest.exists() {
 		signal.Value, signal.UpdatedAt = new(format(latest.Value)), new(latest.At)
@@ -75,7 +75,7 @@ func judgeGPS(w *window) api.Signal {
 		signal.Value, signal.Unit, signal.UpdatedAt = new(formatFix(fix.Value)), nil, new(fix.At)
 	}
 
-	isSearching := fix.satisfies(isFalse) || (satellites.exists() && !hasEnoughSatellites(satellites.Value))
+	isSearching := w.isGPSSearching()
 	switch {
 	case isSearching && w.getGPSSearchDuration() > settlingTime:
 		signal.Availability, signal.Status = api.SignalAvailabilityReported, api.SignalStatusFail
@@ -83,7 +83,7 @@ func judgeGPS(w *window) api.Signal {
 	case isSearching:
 		signal.Availability, signal.Note = api.SignalAvailabilityReported, new("Still searching")
 	case !fix.exists():
-		signal.Availability = w.getMissingAvailability()
+		signal.Availability = w.getMissingAvailability(w.start)
 	case satellites.exists():
 		signal.Status = api.SignalStatusPass
 	case w.isUnsupported(api.UnsupportedSignalSatellites):
@@ -137,10 +137,14 @@ func judgeGSM(w *window) api.Signal {
 		latest = Sample[int]{}
 	}
 	signal := describeSignal(w, api.SignalKindGsm, latest, strconv.Itoa)
-	if isReported(signal) {
+	switch {
+	case isReported(signal):
 		signal.Status = toStatus(isGoodGSM(latest.Value))
-	} else if w.isUnsupported(api.UnsupportedSignalGsmSignal) {
+	case w.isUnsupported(api.UnsupportedSignalGsmSignal):
 		signal.Availability, signal.Status = api.SignalAvailabilityUnsupported, api.SignalStatusPass
+	default:
+		lastKnown := collectSeries(w.reports, getGSMLevel).getLatest()
+		signal.Availability = w.getMissingAvailability(lastKnown.At)
 	}
 	return signal
 }

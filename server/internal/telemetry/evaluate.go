@@ -24,13 +24,17 @@ func (t *Timeline) Evaluate(deviceSerial string, settings Settings, now time.Tim
 
 // GetCheckResult returns the install check's view of an evaluation.
 func GetCheckResult(live api.LiveSnapshot) api.CheckResult {
-	return api.CheckResult{
+	result := api.CheckResult{
 		Passed:    live.Passed,
 		CheckedAt: live.ServerTime,
 		Criteria:  slices.DeleteFunc(slices.Clone(live.Signals), func(signal api.Signal) bool { return !signal.Required }),
 		Findings:  live.Findings,
-		Position:  live.Position,
 	}
+	// An earlier position can be that of another vehicle.
+	if live.Position != nil && !live.Position.RecordedAt.Before(live.CheckWindowStartedAt) {
+		result.Position = live.Position
+	}
+	return result
 }
 
 func isBlocking(signal api.Signal) bool {

@@ -1,9 +1,5 @@
 package telemetry
 
-import "time"
-
-const maxRecordLag = 5 * time.Minute
-
 func detectNeverReported(w *window) *evidence {
 	if w.hasEverReported() {
 		return nil
@@ -41,22 +37,10 @@ func detectSleep(w *window) *evidence {
 		formatDuration(w.getSilenceDuration()))
 }
 
-// detectOldRecords compares the newest record with the newest arrival, so that old records mixed in
-// with current ones raise nothing. Keepalives are left out, since they carry the server's time.
 func detectOldRecords(w *window) *evidence {
-	var newestRecord, newestArrival time.Time
-	for _, report := range w.arrivals {
-		if !report.hasSignals() {
-			continue
-		}
-		newestRecord = report.RecordedAt
-		if report.ReceivedAt.After(newestArrival) {
-			newestArrival = report.ReceivedAt
-		}
-	}
-	lag := newestArrival.Sub(newestRecord)
-	if w.isSilent() || newestArrival.Before(w.start) || lag <= maxRecordLag {
+	lag := w.recordLag
+	if w.isSilent() || lag.Value <= maxRecordLag {
 		return nil
 	}
-	return newEvidence(newestArrival, "Reports are arriving, but the newest is dated %s earlier.", formatDuration(lag))
+	return newEvidence(lag.At, "Reports are arriving, but the newest is dated %s earlier.", formatDuration(lag.Value))
 }

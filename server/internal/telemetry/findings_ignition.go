@@ -1,9 +1,5 @@
 package telemetry
 
-import "slices"
-
-func isResting(volts float64) bool { return classifyVoltage(volts) == levelResting }
-
 func detectIgnitionOnConstantPower(w *window) *evidence {
 	duration := min(w.ignition.getDuration(), w.voltage.getTrailingRun(isResting).getDuration())
 	if w.ignition.contains(isFalse) || duration < settlingTime {
@@ -19,16 +15,14 @@ func detectIgnitionNotConnected(w *window) *evidence {
 		return nil
 	}
 	// A bench supply can sit at charging level, so only a rise shows a running engine.
-	baselineIndex := slices.IndexFunc(w.keyOffVoltage, func(sample Sample[float64]) bool {
-		return isResting(sample.Value) || classifyVoltage(sample.Value) == levelIntermediate
-	})
-	if baselineIndex < 0 {
-		return nil
-	}
-	for _, sample := range w.keyOffVoltage[baselineIndex:] {
-		if classifyVoltage(sample.Value) == levelCharging {
+	var baseline Sample[float64]
+	for _, sample := range w.keyOffVoltage {
+		if isRiseToCharging(baseline.Value, sample.Value) {
 			return newEvidence(sample.At, "Power rose from %s V to %s V as the engine ran, but the ignition stayed Off.",
-				formatVolts(w.keyOffVoltage[baselineIndex].Value), formatVolts(sample.Value))
+				formatVolts(baseline.Value), formatVolts(sample.Value))
+		}
+		if isBelowCharging(sample.Value) && !baseline.satisfies(isResting) {
+			baseline = sample
 		}
 	}
 	return nil

@@ -20,22 +20,26 @@ func detectSwitchedSupply(w *window) *evidence {
 	if !keyOn.satisfies(isSupplyInRange) || !keyOff.satisfies(isNearZero) {
 		return nil
 	}
-	// A supply that held with the key off and failed later does not follow the ignition.
-	keyOffSince := w.getIgnitionStateStart(keyOff.At, false)
-	heldWithKeyOff := slices.ContainsFunc(w.keyOffVoltage, func(sample Sample[float64]) bool {
-		return sample.At.Sub(keyOffSince) > ignitionLag && isSupplyInRange(sample.Value)
-	})
-	if heldWithKeyOff {
+	keyOffSince := w.getKeyOffStart(keyOff.At)
+	var changedWithoutKeyTurn bool
+	if keyOn.At.After(keyOff.At) {
+		// The supply came back with the key already on, as when a fuse is replaced.
+		changedWithoutKeyTurn = w.keyOnVoltage.getSamplesAfter(keyOff.At).contains(isNearZero)
+	} else {
+		// The supply held with the key off and failed later, as when a fuse blows.
+		changedWithoutKeyTurn = w.keyOffVoltage.getSamplesAfter(keyOffSince.Add(ignitionLag)).contains(isSupplyInRange)
+	}
+	if changedWithoutKeyTurn {
 		return nil
 	}
 	return newEvidence(keyOffSince, "Power was %s V with the ignition on, and fell to %s V with it off.",
 		formatVolts(keyOn.Value), formatVolts(keyOff.Value))
 }
 
-// getIgnitionStateStart returns when the ignition last entered a state that it was in at that time.
-func (w *window) getIgnitionStateStart(at time.Time, isOn bool) time.Time {
+// getKeyOffStart returns the start of the key-off period that includes at.
+func (w *window) getKeyOffStart(at time.Time) time.Time {
 	for _, change := range slices.Backward(w.ignitionChanges) {
-		if change.Value == isOn && !change.At.After(at) {
+		if !change.Value && !change.At.After(at) {
 			return change.At
 		}
 	}
@@ -62,10 +66,15 @@ func detectSupplyOutOfRange(w *window) *evidence {
 }
 
 func detectLoosePower(w *window) *evidence {
+	// Without the ignition signal, a key turn's drop cannot be told from a loose connection's.
+	if len(w.ignition) == 0 {
+		return nil
+	}
 	var drops series[float64]
 	for index := 1; index < len(w.voltage); index++ {
 		before, after := w.voltage[index-1], w.voltage[index]
-		if isSupplyInRange(before.Value) && after.Value < minMainVolts && !w.hasKeyTurnNear(before.At, after.At) {
+		isDrop := isSupplyInRange(before.Value) && after.Value < minMainVolts
+		if isDrop && !w.hasKeyTurnNear(before.At, after.At) && !isEngineStart(before.Value, w.voltage[index:]) {
 			drops = append(drops, after)
 		}
 	}
@@ -75,6 +84,16 @@ func detectLoosePower(w *window) *evidence {
 	}
 	return newEvidence(drops.getLatest().At, "Power dropped under 9 V %d times with no key turn, most recently to %s V.",
 		len(drops), formatVolts(drops.getLatest().Value))
+}
+
+// isEngineStart reports whether the voltage comes back from a drop at charging level.
+func isEngineStart(voltsBeforeDrop float64, samplesSinceDrop series[float64]) bool {
+	for _, sample := range samplesSinceDrop {
+		if isSupplyInRange(sample.Value) {
+			return isRiseToCharging(voltsBeforeDrop, sample.Value)
+		}
+	}
+	return false
 }
 
 func (w *window) hasKeyTurnNear(from, to time.Time) bool {

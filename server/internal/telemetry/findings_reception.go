@@ -2,15 +2,16 @@ package telemetry
 
 func detectCoveredAntenna(w *window) *evidence {
 	satellites, gsm := keepCurrent(w, w.snapshot.Satellites), keepCurrent(w, w.snapshot.GSMSignal)
-	if satellites.satisfies(hasEnoughSatellites) || !gsm.satisfies(isGoodGSM) {
-		return nil
-	}
 	searchDuration := w.getGPSSearchDuration()
-	if searchDuration <= settlingTime {
+	if !w.isGPSSearching() || searchDuration <= settlingTime ||
+		satellites.satisfies(hasEnoughSatellites) || !gsm.satisfies(isGoodGSM) {
 		return nil
 	}
-	return newEvidence(w.snapshot.ReceivedAt, "Under 4 satellites for %s, while the mobile signal is good.",
-		formatDuration(searchDuration))
+	symptom := "Under 4 satellites"
+	if !satellites.exists() {
+		symptom = "No GPS fix"
+	}
+	return newEvidence(w.snapshot.ReceivedAt, "%s for %s, while the mobile signal is good.", symptom, formatDuration(searchDuration))
 }
 
 func detectWeakMobileSignal(w *window) *evidence {

@@ -25,11 +25,12 @@ var inputLabels = map[string]string{"sos": "SOS button", chargeInput: "External 
 func getInputKey(name string) string { return "input:" + name }
 
 func getInputLabel(name string) string {
-	prefix := strings.TrimRight(name, "0123456789")
-	number := name[len(prefix):]
+	lowerName := strings.ToLower(name)
+	prefix := strings.TrimRight(lowerName, "0123456789")
+	number := lowerName[len(prefix):]
 	switch {
-	case inputLabels[name] != "":
-		return inputLabels[name]
+	case inputLabels[lowerName] != "":
+		return inputLabels[lowerName]
 	case prefix == "in" && number != "":
 		return "Input " + number
 	case prefix == "adc" && number != "":

@@ -11,7 +11,7 @@ import (
 // GetHistory returns each signal's values over the 15 minutes before now, with its limits.
 func (t *Timeline) GetHistory(now time.Time) api.SignalHistory {
 	from := now.Add(-checkWindowLength)
-	reports := t.getReportsSince(from)
+	reports := getReportsSince(t.reports, from)
 	collectPoints := func(getValue func(*Report) *float64) []api.SignalPoint {
 		points := []api.SignalPoint{}
 		for _, sample := range collectSeries(reports, getValue) {

@@ -3,6 +3,7 @@
 package telemetry
 
 import (
+	"slices"
 	"time"
 
 	"github.com/goccy/go-json"
@@ -115,8 +116,9 @@ func toNumber(isOn bool) float64 {
 	return 0
 }
 
+// findInput returns the last value of that name, which is the one that Merge keeps.
 func (r *Report) findInput(name string) *float64 {
-	for index := range r.Inputs {
+	for index := range slices.Backward(r.Inputs) {
 		if r.Inputs[index].Name == name {
 			return &r.Inputs[index].Value
 		}

@@ -2,6 +2,7 @@ package telemetry
 
 import (
 	"slices"
+	"sort"
 	"time"
 )
 
@@ -28,6 +29,11 @@ func (s series[Value]) getLatest() Sample[Value] {
 
 func (s series[Value]) contains(condition func(Value) bool) bool {
 	return slices.ContainsFunc(s, func(sample Sample[Value]) bool { return condition(sample.Value) })
+}
+
+// getSamplesAfter returns the samples that are later than start.
+func (s series[Value]) getSamplesAfter(start time.Time) series[Value] {
+	return s[sort.Search(len(s), func(index int) bool { return s[index].At.After(start) }):]
 }
 
 // getTrailingRun returns the newest samples that all meet the condition.

@@ -1,6 +1,14 @@
 package telemetry
 
-import "time"
+import (
+	"cmp"
+	"maps"
+	"slices"
+	"time"
+)
+
+// maxSnapshotInputs bounds the stored snapshot of a device whose sender keeps inventing input names.
+const maxSnapshotInputs = 128
 
 // Sample is a signal's value at a time. The zero Sample is a signal that was never reported.
 type Sample[Value any] struct {
@@ -55,5 +63,17 @@ func (s *Snapshot) Merge(report *Report) {
 		sample := s.Inputs[input.Name]
 		sample.update(&input, report.RecordedAt)
 		s.Inputs[input.Name] = sample
+	}
+	if len(s.Inputs) > maxSnapshotInputs {
+		s.evictOldestInputs()
+	}
+}
+
+func (s *Snapshot) evictOldestInputs() {
+	newestFirst := slices.SortedFunc(maps.Keys(s.Inputs), func(a, b string) int {
+		return cmp.Or(s.Inputs[b].At.Compare(s.Inputs[a].At), cmp.Compare(a, b))
+	})
+	for _, name := range newestFirst[maxSnapshotInputs:] {
+		delete(s.Inputs, name)
 	}
 }

@@ -11,6 +11,7 @@ const (
 	staleTimeout      = 15 * time.Minute
 	// settlingTime is how long a condition must hold before it counts as a fault.
 	settlingTime  = 3 * time.Minute
+	maxRecordLag  = 5 * time.Minute
 	unsetClockAge = 365 * 24 * time.Hour
 
 	minSatellites   = 4
@@ -26,6 +27,8 @@ const (
 	// These describe a 12 V battery. A 24 V system has two in series.
 	maxRestingVolts  = 13.0
 	minChargingVolts = 13.3
+	// maxMarginalVolts is further above minChargingVolts than a reading's noise.
+	maxMarginalVolts = 13.6
 	min24VoltSystem  = 18.0
 )
 
@@ -37,13 +40,14 @@ const (
 	levelLow
 	levelResting
 	levelIntermediate
+	levelMarginalCharging
 	levelCharging
 	levelHigh
 )
 
 func classifyVoltage(volts float64) voltageLevel {
 	voltsPerBattery := volts
-	if volts >= min24VoltSystem {
+	if is24VoltSystem(volts) {
 		voltsPerBattery = volts / 2
 	}
 	switch {
@@ -55,10 +59,33 @@ func classifyVoltage(volts float64) voltageLevel {
 		return levelHigh
 	case voltsPerBattery < maxRestingVolts:
 		return levelResting
-	case voltsPerBattery > minChargingVolts:
-		return levelCharging
-	default:
+	case voltsPerBattery <= minChargingVolts:
 		return levelIntermediate
+	case voltsPerBattery <= maxMarginalVolts:
+		return levelMarginalCharging
+	default:
+		return levelCharging
+	}
+}
+
+func is24VoltSystem(volts float64) bool { return volts >= min24VoltSystem }
+
+func isResting(volts float64) bool { return classifyVoltage(volts) == levelResting }
+
+func isBelowCharging(volts float64) bool {
+	return isResting(volts) || classifyVoltage(volts) == levelIntermediate
+}
+
+// isRiseToCharging excludes noise around minChargingVolts, and a 24 V system's cranking dip, which
+// can land on a 12 V system's charging level.
+func isRiseToCharging(fromVolts, toVolts float64) bool {
+	switch classifyVoltage(toVolts) {
+	case levelMarginalCharging:
+		return toVolts > fromVolts && isResting(fromVolts)
+	case levelCharging:
+		return toVolts > fromVolts && isBelowCharging(fromVolts)
+	default:
+		return false
 	}
 }
 
@@ -71,6 +98,8 @@ func isWeakGSM(signal int) bool { return signal != GSMUnknown && signal < minGSM
 func isGoodGSM(signal int) bool { return signal >= minGSMSignal }
 
 func hasEnoughSatellites(count int) bool { return count >= minSatellites }
+
+func hasTooFewSatellites(count int) bool { return count < minSatellites }
 
 func isTrue(value bool) bool { return value }
 

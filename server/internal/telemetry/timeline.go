@@ -23,7 +23,7 @@ func NewTimeline(archived Snapshot) *Timeline { return &Timeline{archived: archi
 // Add inserts reports, which are given in arrival order.
 func (t *Timeline) Add(reports ...*Report) {
 	t.reports = append(t.reports, reports...)
-	// A tracker's clock has whole seconds, so ReceivedAt keeps a resent report in its place.
+	// A tracker's clock has whole seconds, so ReceivedAt orders the reports within one second.
 	slices.SortStableFunc(t.reports, func(a, b *Report) int {
 		return cmp.Or(a.RecordedAt.Compare(b.RecordedAt), a.ReceivedAt.Compare(b.ReceivedAt))
 	})
@@ -39,15 +39,18 @@ func (t *Timeline) GetSnapshot() Snapshot {
 	return snapshot
 }
 
-// Compact bounds a long-lived timeline without changing its evaluation. It drops the reports that
-// have left the check window, and those that the rules cannot tell from both of their neighbours.
-func (t *Timeline) Compact(now time.Time) {
+// Compact bounds a long-lived timeline without changing its statuses or finding codes. It drops the
+// reports that arrived over 15 minutes ago, and those that the rules cannot tell from both of their
+// neighbours. Once the window's start has moved on, a duration that is measured from that start can
+// be short by up to reorderTolerance, which never decides a pass.
+func (t *Timeline) Compact(settings Settings, now time.Time) {
 	t.archived = t.GetSnapshot()
+	windowStart := settings.getWindowStart(now)
 	var kept []*Report
 	for index, report := range t.reports {
 		age := now.Sub(report.ReceivedAt)
 		isRedundant := age > reorderTolerance && len(kept) > 0 && index < len(t.reports)-1 &&
-			isRedundantBetween(kept[len(kept)-1], report, t.reports[index+1])
+			isRedundantBetween(kept[len(kept)-1], report, t.reports[index+1], windowStart)
 		if age <= checkWindowLength && !isRedundant {
 			kept = append(kept, report)
 		}
@@ -55,30 +58,39 @@ func (t *Timeline) Compact(now time.Time) {
 	t.reports = kept
 }
 
-// isRedundantBetween leaves no gap longer than reorderTolerance, so that a run of equal reports
-// keeps its length as its start leaves the window.
-func isRedundantBetween(previous, report, next *Report) bool {
-	class := classifyReport(report)
-	return next.RecordedAt.Sub(previous.RecordedAt) <= reorderTolerance &&
-		class == classifyReport(previous) && class == classifyReport(next)
+func isRedundantBetween(previous, report, next *Report, windowStart time.Time) bool {
+	class := classifyReport(report, windowStart)
+	return next.RecordedAt.Sub(previous.RecordedAt) <= reorderTolerance && isSupersededBy(report, next) &&
+		class == classifyReport(previous, windowStart) && class == classifyReport(next, windowStart)
+}
+
+// isSupersededBy reports whether next, of the same class, replaces all of report in the snapshot.
+func isSupersededBy(report, next *Report) bool {
+	return !next.ReceivedAt.Before(report.ReceivedAt) && !next.getGPSTime().Before(report.getGPSTime()) &&
+		slices.EqualFunc(report.Inputs, next.Inputs, func(a, b Input) bool { return a.Name == b.Name })
 }
 
 // reportClass is everything that a rule reads from a report that is not the latest.
 type reportClass struct {
-	fix, enoughSatellites, ignition, weakGSM, goodGSM, charge optionalBool
-	voltage                                                   voltageLevel
+	isInWindow, hasPosition, hasBattery                                 bool
+	fix, enoughSatellites, ignition, weakGSM, goodGSM, charge, is24Volt optionalBool
+	voltage                                                             voltageLevel
 }
 
 type optionalBool struct{ present, value bool }
 
-func classifyReport(report *Report) reportClass {
+func classifyReport(report *Report, windowStart time.Time) reportClass {
 	class := reportClass{
+		isInWindow:       !report.RecordedAt.Before(windowStart),
+		hasPosition:      report.Position != nil,
+		hasBattery:       report.BatteryVoltage != nil,
 		fix:              testSignal(report.Fix, isTrue),
 		enoughSatellites: testSignal(report.Satellites, hasEnoughSatellites),
 		ignition:         testSignal(report.Ignition, isTrue),
 		weakGSM:          testSignal(report.GSMSignal, isWeakGSM),
 		goodGSM:          testSignal(report.GSMSignal, isGoodGSM),
 		charge:           testSignal(report.findInput(chargeInput), isZero),
+		is24Volt:         testSignal(report.MainVoltage, is24VoltSystem),
 	}
 	if report.MainVoltage != nil {
 		class.voltage = classifyVoltage(*report.MainVoltage)

@@ -5,6 +5,8 @@ import (
 	"sort"
 	"time"
 
+	"github.com/samber/lo"
+
 	"trackwright/internal/api"
 )
 
@@ -18,16 +20,23 @@ type Settings struct {
 	CheckWindowStartedAt time.Time
 }
 
+func (s Settings) getWindowStart(now time.Time) time.Time {
+	return lo.Latest(now.Add(-checkWindowLength), s.CheckWindowStartedAt)
+}
+
 // window is the evidence that the criteria and the findings are judged on.
 type window struct {
 	now, start time.Time
 	settings   Settings
 	// snapshot has each signal's latest value, however old.
 	snapshot Snapshot
-	// arrivals has every recent report, and reports has those recorded since start.
-	arrivals, reports []*Report
+	// reports has those recorded since start.
+	reports   []*Report
+	recordLag Sample[time.Duration]
 
-	ignition series[bool]
+	fix        series[bool]
+	satellites series[int]
+	ignition   series[bool]
 	// ignitionChanges has each ignition sample that differs from the one before it.
 	ignitionChanges series[bool]
 	voltage         series[float64]
@@ -36,15 +45,11 @@ type window struct {
 }
 
 func (t *Timeline) buildWindow(settings Settings, now time.Time) *window {
-	w := &window{
-		now: now, start: now.Add(-checkWindowLength),
-		settings: settings, snapshot: t.GetSnapshot(), arrivals: t.reports,
-	}
-	if settings.CheckWindowStartedAt.After(w.start) {
-		w.start = settings.CheckWindowStartedAt
-	}
-	w.reports = t.getReportsSince(w.start)
+	w := &window{now: now, start: settings.getWindowStart(now), settings: settings, snapshot: t.GetSnapshot()}
+	w.reports, w.recordLag = getReportsSince(t.reports, w.start), measureRecordLag(t.reports, w.start)
 
+	w.fix = collectSeries(w.reports, func(report *Report) *bool { return report.Fix })
+	w.satellites = collectSeries(w.reports, func(report *Report) *int { return report.Satellites })
 	w.ignition = collectSeries(w.reports, func(report *Report) *bool { return report.Ignition })
 	for index := 1; index < len(w.ignition); index++ {
 		if w.ignition[index].Value != w.ignition[index-1].Value {
@@ -59,9 +64,21 @@ func (t *Timeline) buildWindow(settings Settings, now time.Time) *window {
 
 func getMainVoltage(report *Report) *float64 { return report.MainVoltage }
 
-func (t *Timeline) getReportsSince(start time.Time) []*Report {
-	firstIndex := sort.Search(len(t.reports), func(index int) bool { return !t.reports[index].RecordedAt.Before(start) })
-	return t.reports[firstIndex:]
+func getReportsSince(reports []*Report, start time.Time) []*Report {
+	return reports[sort.Search(len(reports), func(index int) bool { return !reports[index].RecordedAt.Before(start) }):]
+}
+
+// measureRecordLag compares the newest record with the newest arrival since start, so that old
+// records mixed in with current ones have no lag. It leaves out keepalives, which carry the
+// tracking cloud's time.
+func measureRecordLag(reports []*Report, start time.Time) Sample[time.Duration] {
+	var newestRecord, newestArrival time.Time
+	for _, report := range reports {
+		if report.hasSignals() && !report.ReceivedAt.Before(start) {
+			newestRecord, newestArrival = report.RecordedAt, lo.Latest(newestArrival, report.ReceivedAt)
+		}
+	}
+	return Sample[time.Duration]{Value: newestArrival.Sub(newestRecord), At: newestArrival}
 }
 
 // filterByIgnition returns the reports made in one ignition state. A report without an ignition
@@ -104,24 +121,28 @@ func (w *window) isUnsupported(signal api.UnsupportedSignal) bool {
 	return slices.Contains(w.settings.UnsupportedSignals, signal)
 }
 
-// getMissingAvailability describes a signal that has no value in the window.
-func (w *window) getMissingAvailability() api.SignalAvailability {
-	if len(w.reports) > 0 && w.reports[len(w.reports)-1].RecordedAt.Sub(w.reports[0].RecordedAt) >= settlingTime {
+// getMissingAvailability describes a signal that has had no value since missingSince. While only
+// old records arrive, the signal may well be in them.
+func (w *window) getMissingAvailability(missingSince time.Time) api.SignalAvailability {
+	reports := getReportsSince(w.reports, missingSince)
+	hasSettled := len(reports) > 0 && reports[len(reports)-1].RecordedAt.Sub(reports[0].RecordedAt) >= settlingTime
+	if hasSettled && w.recordLag.Value <= maxRecordLag {
 		return api.SignalAvailabilityNotSent
 	}
 	return api.SignalAvailabilityWaiting
 }
 
-// getGPSSearchDuration returns for how long the latest reports have had too few satellites or no fix.
+// isGPSSearching reports whether the tracker has no fix or too few satellites.
+func (w *window) isGPSSearching() bool {
+	fix := keepCurrent(w, w.snapshot.Fix)
+	if !fix.exists() {
+		// Some trackers date "no fix" with the time of their last fix, which can precede the window.
+		fix = w.fix.getLatest()
+	}
+	return fix.satisfies(isFalse) || keepCurrent(w, w.snapshot.Satellites).satisfies(hasTooFewSatellites)
+}
+
+// getGPSSearchDuration returns for how long the latest reports have had no fix or too few satellites.
 func (w *window) getGPSSearchDuration() time.Duration {
-	var isSearching bool
-	searching := collectSeries(w.reports, func(report *Report) *bool {
-		if report.Fix == nil && report.Satellites == nil {
-			return nil
-		}
-		isSearching = (report.Fix != nil && !*report.Fix) ||
-			(report.Satellites != nil && !hasEnoughSatellites(*report.Satellites))
-		return &isSearching
-	})
-	return searching.getTrailingRun(isTrue).getDuration()
+	return max(w.fix.getTrailingRun(isFalse).getDuration(), w.satellites.getTrailingRun(hasTooFewSatellites).getDuration())
 }
