@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"net/http"
 
-	"trackwright/internal/api"
 	"trackwright/internal/ingest"
 )
 
@@ -17,13 +16,13 @@ func (s *Server) ingestSnapshots(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-	storedCount, err := s.IngestWriter.Write(r.Context(), batch.Reports)
+	counts, err := s.IngestWriter.Write(r.Context(), batch.Reports)
 	if err != nil {
 		return err
 	}
-	skippedCount := batch.MalformedCount + len(batch.Reports) - storedCount
-	s.Metrics.CountReports(storedCount, skippedCount)
-	writeJSON(w, http.StatusOK, api.IngestResult{Accepted: storedCount, Skipped: skippedCount, SkippedValues: batch.SkippedValuesCount})
+	counts.Skipped += batch.MalformedCount
+	s.Metrics.CountReports(counts.Accepted, counts.Skipped)
+	writeJSON(w, http.StatusOK, counts)
 	return nil
 }
 
@@ -36,11 +35,11 @@ func (s *Server) ingestTraccar(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-	storedCount, err := s.IngestWriter.Write(r.Context(), reports)
+	counts, err := s.IngestWriter.Write(r.Context(), reports)
 	if err != nil {
 		return err
 	}
-	s.Metrics.CountReports(storedCount, 1-storedCount)
+	s.Metrics.CountReports(counts.Accepted, 1-counts.Accepted)
 	// Traccar reuses a connection only after a response without a body.
 	w.WriteHeader(http.StatusNoContent)
 	return nil

@@ -13,8 +13,8 @@ const maxSnapshotCount = 1000
 
 // SnapshotBatch is the readable part of a request to the snapshot route.
 type SnapshotBatch struct {
-	Reports                            []DeviceReport
-	MalformedCount, SkippedValuesCount int
+	Reports        []DeviceReport
+	MalformedCount int
 }
 
 // ParseSnapshots reads an array of TelemetrySnapshot objects. One bad report never fails the others.
@@ -36,7 +36,7 @@ func ParseSnapshots(body []byte, now time.Time) (SnapshotBatch, error) {
 	for _, snapshot := range snapshots {
 		var reader valueReader
 		if parsed, ok := reader.readSnapshot(snapshot, now); ok {
-			batch.SkippedValuesCount += reader.unreadableCount + parsed.Report.Sanitize()
+			parsed.SkippedValueCount = reader.unreadableCount + parsed.Report.Sanitize()
 			batch.Reports = append(batch.Reports, parsed)
 		} else {
 			batch.MalformedCount++
@@ -68,13 +68,13 @@ func (r *valueReader) readSnapshot(snapshot gjson.Result, now time.Time) (Device
 		case "gsmSignal":
 			report.GSMSignal = r.readInteger(value)
 		case "inputs":
-			for _, input := range value.ForEach {
+			for _, input := range value.Array() {
 				report.Inputs = r.appendInput(report.Inputs, input.Get("name").Str, input.Get("value"))
 			}
 		}
 	}
 	identifier, hasIdentifier := parseIdentifier(deviceSerial)
-	receivedTime, isReceivedTimeValid := parseTime(receivedAt)
+	receivedTime, isReceivedTimeValid := parseReceivedTime(receivedAt)
 	recordedTime, isRecordedTimeValid := parseTime(recordedAt)
 	report.SetTimes(receivedTime, recordedTime, now)
 	return DeviceReport{Identifier: identifier, Report: report}, hasIdentifier && isReceivedTimeValid && isRecordedTimeValid

@@ -84,7 +84,7 @@ func readPositionFields(object gjson.Result) (position traccarPosition) {
 }
 
 func convertPosition(position traccarPosition, now time.Time) (report telemetry.Report, hasValidTimes bool) {
-	serverTime, isServerTimeValid := parseTime(position.serverTime)
+	serverTime, isServerTimeValid := parseReceivedTime(position.serverTime)
 	deviceTime, isDeviceTimeValid := parseTime(position.deviceTime)
 	fixTime, isFixTimeValid := parseTime(position.fixTime)
 	report.SetTimes(serverTime, deviceTime, now)
@@ -104,7 +104,8 @@ func convertPosition(position traccarPosition, now time.Time) (report telemetry.
 		report.Position = reader.readPosition(position.latitude, position.longitude)
 		if fixTime.Equal(gpsEpoch) || attributes.approximate.Bool() {
 			report.Fix = new(false)
-		} else if !fixTime.IsZero() {
+		}
+		if !fixTime.IsZero() && !fixTime.Equal(gpsEpoch) {
 			report.GPSAge = max(0, deviceTime.Sub(fixTime))
 		}
 	}
@@ -149,15 +150,14 @@ func (r *valueReader) readAttributes(object gjson.Result, report *telemetry.Repo
 }
 
 func (r *valueReader) appendTraccarInput(inputs []telemetry.Input, name string, value gjson.Result) []telemetry.Input {
-	if name == "input" || isNumbered(name, "adc") {
-		return r.appendInput(inputs, name, value)
+	isDigital := name == "charge" || isNumbered(name, "in")
+	if (!isDigital && name != "input" && !isNumbered(name, "adc")) || len(inputs) >= maxInputCount {
+		return inputs
 	}
-	if (name == "charge" || isNumbered(name, "in")) && len(inputs) < maxInputCount {
-		if isOn := r.readBool(value); isOn != nil {
-			return append(inputs, telemetry.NewBinaryInput(name, *isOn))
-		}
+	if isOn := parseBool(value); isDigital && isOn != nil {
+		return append(inputs, telemetry.NewBinaryInput(name, *isOn))
 	}
-	return inputs
+	return r.appendInput(inputs, name, value)
 }
 
 // isNumbered reports whether name is prefix and one or two digits, such as in1.

@@ -27,6 +27,8 @@ const (
 type DeviceReport struct {
 	Identifier string
 	Report     telemetry.Report
+	// SkippedValueCount is how many unreadable or impossible values were left out of Report.
+	SkippedValueCount int
 }
 
 // valueReader reads JSON values as loosely as trackers send them. It returns nil for an absent
@@ -58,17 +60,22 @@ func (r *valueReader) readInteger(value gjson.Result) *int {
 }
 
 func (r *valueReader) readBool(value gjson.Result) *bool {
-	if value.Type == gjson.Null {
-		return nil
+	parsed := parseBool(value)
+	if parsed == nil && value.Type != gjson.Null {
+		r.unreadableCount++
 	}
+	return parsed
+}
+
+func parseBool(value gjson.Result) *bool {
 	switch value.String() {
 	case "true", "1":
 		return new(true)
 	case "false", "0":
 		return new(false)
+	default:
+		return nil
 	}
-	r.unreadableCount++
-	return nil
 }
 
 func (r *valueReader) appendInput(inputs []telemetry.Input, name string, value gjson.Result) []telemetry.Input {
@@ -102,8 +109,13 @@ func parseTime(value gjson.Result) (parsed time.Time, ok bool) {
 		return time.Time{}, true
 	}
 	parsed, err := time.Parse(time.RFC3339, value.Str)
-	// PostgreSQL has no year 0.
-	return parsed, err == nil && !parsed.Before(time.Time{})
+	return parsed, err == nil
+}
+
+// parseReceivedTime also refuses year 0, which PostgreSQL does not have.
+func parseReceivedTime(value gjson.Result) (parsed time.Time, ok bool) {
+	parsed, ok = parseTime(value)
+	return parsed, ok && !parsed.Before(time.Time{})
 }
 
 // parseIdentifier returns false for text that no device can have as its serial or tracker id.

@@ -6,6 +6,7 @@ import (
 
 	"github.com/samber/lo"
 
+	"trackwright/internal/api"
 	"trackwright/internal/database"
 	"trackwright/internal/database/dbgen"
 	"trackwright/internal/pubsub"
@@ -41,29 +42,39 @@ func NewWriter(db *database.DB) *Writer {
 }
 
 // Write returns once the reports are committed. It skips those for unknown devices.
-func (w *Writer) Write(ctx context.Context, reports []DeviceReport) (storedCount int, err error) {
+func (w *Writer) Write(ctx context.Context, reports []DeviceReport) (counts api.IngestResult, err error) {
 	if len(reports) == 0 {
-		return 0, nil
+		return counts, nil
 	}
 	request := &writeRequest{reports: reports, encodedReports: make([][]byte, len(reports)), result: make(chan writeResult, 1)}
 	for index := range reports {
 		if request.encodedReports[index], err = reports[index].Report.Encode(); err != nil {
-			return 0, err
+			return counts, err
 		}
 	}
 	select {
 	case w.queue <- request:
 	case <-ctx.Done():
-		return 0, ctx.Err()
+		return counts, ctx.Err()
 	}
 	select {
 	case result := <-request.result:
-		return lo.CountBy(reports, func(report DeviceReport) bool {
-			return !lo.HasKey(result.unknownIdentifiers, report.Identifier)
-		}), result.err
+		return countReports(reports, result.unknownIdentifiers), result.err
 	case <-ctx.Done():
-		return 0, ctx.Err()
+		return counts, ctx.Err()
 	}
+}
+
+func countReports(reports []DeviceReport, unknownIdentifiers map[string]struct{}) (counts api.IngestResult) {
+	for index := range reports {
+		if lo.HasKey(unknownIdentifiers, reports[index].Identifier) {
+			counts.Skipped++
+		} else {
+			counts.Accepted++
+			counts.SkippedValues += reports[index].SkippedValueCount
+		}
+	}
+	return counts
 }
 
 // Run commits batches until ctx ends.
