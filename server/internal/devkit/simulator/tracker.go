@@ -66,8 +66,7 @@ func (t *Tracker) BuildNextReport(now time.Time) []byte {
 	t.faultReportCount++
 	t.isEngineRunning = t.IsKeyOn
 
-	// A report whose two times are equal would pass for a keepalive.
-	deviceTime := now.Add(values.clockError - time.Millisecond).UTC().Format(traccarTimeLayout)
+	deviceTime := now.Add(values.clockError).UTC().Format(traccarTimeLayout)
 	return lo.Must(json.Marshal(map[string]any{
 		"device": map[string]any{"id": 1, "name": t.Serial, "uniqueId": t.Serial, "status": "online"},
 		"position": map[string]any{
