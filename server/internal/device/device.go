@@ -13,6 +13,7 @@ import (
 	"trackwright/internal/clock"
 	"trackwright/internal/database"
 	"trackwright/internal/database/dbgen"
+	"trackwright/internal/field"
 	"trackwright/internal/identity"
 	"trackwright/internal/pubsub"
 	"trackwright/internal/serial"
@@ -27,17 +28,27 @@ type Service struct {
 // Get returns the device with that serial or tracker id.
 func (s *Service) Get(ctx context.Context, actor identity.Actor, identifier string) (api.Device, error) {
 	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Device, error) {
-		row, err := FindRow(ctx, tx, identifier)
-		if err != nil {
-			return api.Device{}, err
-		}
-		devices, err := describeDevices(ctx, tx, []dbgen.Device{row})
-		return lo.FirstOrEmpty(devices), err
+		return Find(ctx, tx, identifier)
 	})
+}
+
+// Find is Get inside a transaction.
+func Find(ctx context.Context, tx *database.Tx, identifier string) (api.Device, error) {
+	row, err := FindRow(ctx, tx, identifier)
+	if err != nil {
+		return api.Device{}, err
+	}
+	devices, err := describeDevices(ctx, tx, []dbgen.Device{row})
+	return lo.FirstOrEmpty(devices), err
 }
 
 // FindRow returns the row of the device with that serial or tracker id.
 func FindRow(ctx context.Context, tx *database.Tx, identifier string) (dbgen.Device, error) {
+	var parser field.Parser
+	parser.RequireValidText("serial", identifier)
+	if parser.Err() != nil {
+		return dbgen.Device{}, parser.Err()
+	}
 	row, err := tx.GetDeviceByIdentifier(ctx, serial.Normalize(identifier))
 	return row, apperror.MapNoRows(err, "device")
 }

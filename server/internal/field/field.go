@@ -56,6 +56,14 @@ func (p *Parser) ParseOptionalText(name string, value *string) *string {
 	return &text
 }
 
+// IsValidText reports whether text is UTF-8 without NUL characters, as PostgreSQL requires.
+func IsValidText(text string) bool { return utf8.ValidString(text) && !strings.Contains(text, "\x00") }
+
+// RequireValidText records an error for the named field unless IsValidText accepts value.
+func (p *Parser) RequireValidText(name, value string) {
+	p.Require(IsValidText(value), name, "must be UTF-8 without NUL characters")
+}
+
 // ParseEmail returns an address in its stored form.
 func (p *Parser) ParseEmail(name, value string) string {
 	email := NormalizeEmail(value)

@@ -18,9 +18,29 @@ import (
 	"trackwright/internal/apperror"
 )
 
-// validateOperation checks a request against the contract. It skips uploads, which it would copy
-// into memory several times over; their handlers check the form.
+const jsonBodyFormat = "a JSON object, with Content-Type application/json"
+
+// validateOperation checks a request against the contract.
 func (s *Server) validateOperation(spec *openapi3.T) func(http.Handler) http.Handler {
+	validateSchemas := s.newSchemaValidator(spec)
+	return func(next http.Handler) http.Handler {
+		next = validateSchemas(next)
+		return s.handleErrors(func(w http.ResponseWriter, r *http.Request) error {
+			if err := precheckParameters(r); err != nil {
+				return err
+			}
+			if err := precheckBody(r, findOperation(spec, r)); err != nil {
+				return err
+			}
+			next.ServeHTTP(w, r)
+			return nil
+		})
+	}
+}
+
+// newSchemaValidator skips uploads, which it would copy into memory several times over. Their
+// handlers check the form.
+func (s *Server) newSchemaValidator(spec *openapi3.T) func(http.Handler) http.Handler {
 	validateDate := func(text string) error {
 		_, err := time.Parse(time.DateOnly, text)
 		return err
@@ -68,6 +88,6 @@ func describeValidationError(err error) error {
 	case isSchemaErr:
 		return apperror.Invalid(cmp.Or(strings.Join(schemaErr.JSONPointer(), "."), "body"), "%s", schemaErr.Reason)
 	default:
-		return describeBodyError(err, "JSON, with Content-Type application/json")
+		return describeBodyError(err, jsonBodyFormat)
 	}
 }

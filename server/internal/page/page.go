@@ -10,6 +10,7 @@ import (
 	"github.com/samber/lo"
 
 	"trackwright/internal/apperror"
+	"trackwright/internal/field"
 )
 
 const defaultSize = 30
@@ -34,7 +35,7 @@ func ParseRequest(cursor *string, limit *int) (Request, error) {
 		return request, nil
 	}
 	encodedKey, err := base64.RawURLEncoding.DecodeString(*cursor)
-	if err != nil || json.Unmarshal(encodedKey, &request.After) != nil {
+	if err != nil || json.Unmarshal(encodedKey, &request.After) != nil || !field.IsValidText(request.After.Text) {
 		return Request{}, apperror.Invalid("cursor", "must be the nextCursor of a previous page")
 	}
 	return request, nil

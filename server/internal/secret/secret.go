@@ -13,7 +13,7 @@ import (
 	"github.com/samber/lo"
 	"golang.org/x/crypto/bcrypt"
 
-	"trackwright/internal/apperror"
+	"trackwright/internal/field"
 	"trackwright/internal/limiter"
 )
 
@@ -50,11 +50,14 @@ func NewPasswordHasher(cost int) *PasswordHasher {
 	}
 }
 
-// Hash validates a new password, naming field in the error, and hashes it.
-func (h *PasswordHasher) Hash(ctx context.Context, field, password string) (string, error) {
-	if utf8.RuneCountInString(password) < minPasswordLength || len(password) > maxPasswordBytes {
-		return "", apperror.Invalid(field, "must have at least %d characters and at most %d bytes",
-			minPasswordLength, maxPasswordBytes)
+// Hash validates a new password, naming fieldName in the error, and hashes it.
+func (h *PasswordHasher) Hash(ctx context.Context, fieldName, password string) (string, error) {
+	var parser field.Parser
+	parser.RequireValidText(fieldName, password)
+	parser.Require(utf8.RuneCountInString(password) >= minPasswordLength && len(password) <= maxPasswordBytes,
+		fieldName, "must have at least %d characters and at most %d bytes", minPasswordLength, maxPasswordBytes)
+	if parser.Err() != nil {
+		return "", parser.Err()
 	}
 	if err := h.limiter.Acquire(ctx); err != nil {
 		return "", err
