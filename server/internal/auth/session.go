@@ -47,8 +47,12 @@ func (s *Service) SignOut(ctx context.Context, actor identity.Actor) error {
 	})
 }
 
-// EndSessions ends all of an installer's sessions, open streams included.
+// EndSessions ends all of an installer's sessions, open streams included, and their unused code.
 func EndSessions(ctx context.Context, tx *database.Tx, installerID uuid.UUID) error {
+	// Deleting the code first waits for a sign-in that is using it, whose session is then deleted too.
+	if err := tx.DeleteSignInCode(ctx, installerID); err != nil {
+		return err
+	}
 	if err := tx.DeleteInstallerSessions(ctx, installerID); err != nil {
 		return err
 	}
