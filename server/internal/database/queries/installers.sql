@@ -14,8 +14,8 @@ SELECT * FROM installers WHERE email = $1;
 
 -- name: ListInstallers :many
 SELECT * FROM installers
-WHERE (name, id) > (@after_name::text, @after_id::uuid)
-ORDER BY name, id LIMIT @row_limit::integer;
+WHERE (lower(name), id) > (lower(@after_name::text), @after_id::uuid)
+ORDER BY lower(name), id LIMIT @row_limit::integer;
 
 -- name: ListActiveAdminIDs :many
 SELECT id FROM installers WHERE role = 'admin' AND active;
