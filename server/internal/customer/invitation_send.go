@@ -30,6 +30,8 @@ const (
 type InvitationArgs struct {
 	DealerID   uuid.UUID `json:"dealerId"`
 	CustomerID uuid.UUID `json:"customerId"`
+	// Sequence is the customer's InviteSequence when the job was queued.
+	Sequence int `json:"sequence"`
 }
 
 // Kind implements river.JobArgs.
@@ -55,17 +57,27 @@ func (s *Service) ResendInvitation(ctx context.Context, actor identity.Actor, id
 	return s.inviteNow(ctx, actor, id)
 }
 
-// RetryInvitation works an InvitationArgs job.
+// RetryInvitation works an InvitationArgs job, unless a later request to invite has superseded it.
 func (s *Service) RetryInvitation(ctx context.Context, job *river.Job[InvitationArgs]) error {
-	return s.sendDueInvitation(ctx, job.Args, retrySendTimeout)
+	row, err := database.QueryAsDealer(ctx, s.DB, job.Args.DealerID, func(tx *database.Tx) (dbgen.Customer, error) {
+		return tx.GetCustomer(ctx, job.Args.CustomerID)
+	})
+	if database.IsNotFound(err) {
+		return nil
+	}
+	if err != nil || row.InviteSequence != job.Args.Sequence {
+		return err
+	}
+	return s.sendDueInvitation(ctx, row.DealerID, row.ID, retrySendTimeout)
 }
 
 // queueInvitation commits the duty to invite with the change, so that a crash cannot lose it.
 func queueInvitation(ctx context.Context, tx *database.Tx, row dbgen.Customer) error {
-	if err := setInviteState(ctx, tx, row.ID, api.InviteStatePending); err != nil {
+	sequence, err := tx.MarkInvitePending(ctx, row.ID)
+	if err != nil {
 		return err
 	}
-	return tx.EnqueueJob(ctx, InvitationArgs{DealerID: row.DealerID, CustomerID: row.ID},
+	return tx.EnqueueJob(ctx, InvitationArgs{DealerID: row.DealerID, CustomerID: row.ID, Sequence: sequence},
 		&river.InsertOpts{ScheduledAt: time.Now().Add(firstRetryDelay)})
 }
 
@@ -73,16 +85,16 @@ func queueInvitation(ctx context.Context, tx *database.Tx, row dbgen.Customer) e
 func (s *Service) inviteNow(ctx context.Context, actor identity.Actor, id uuid.UUID) (api.Customer, error) {
 	// A client that disconnects must not leave a sent mail unrecorded, or the retry would repeat it.
 	ctx = context.WithoutCancel(ctx)
-	if err := s.sendDueInvitation(ctx, InvitationArgs{DealerID: actor.DealerID, CustomerID: id}, firstSendTimeout); err != nil {
+	if err := s.sendDueInvitation(ctx, actor.DealerID, id, firstSendTimeout); err != nil {
 		s.Logger.Warn("invitation will be retried", "customer_id", id, "error", err)
 	}
 	return s.Get(ctx, actor, id)
 }
 
-func (s *Service) sendDueInvitation(ctx context.Context, target InvitationArgs, timeout time.Duration) error {
+func (s *Service) sendDueInvitation(ctx context.Context, dealerID, id uuid.UUID, timeout time.Duration) error {
 	expiresAt := s.Now().Add(invitationLifetime)
-	message, err := database.QueryAsDealer(ctx, s.DB, target.DealerID, func(tx *database.Tx) (*mail.Message, error) {
-		return s.issueInvitation(ctx, tx, target.CustomerID, expiresAt)
+	message, err := database.QueryAsDealer(ctx, s.DB, dealerID, func(tx *database.Tx) (*mail.Message, error) {
+		return s.issueInvitation(ctx, tx, id, expiresAt)
 	})
 	if err != nil || message == nil {
 		return err
@@ -92,7 +104,7 @@ func (s *Service) sendDueInvitation(ctx context.Context, target InvitationArgs, 
 	defer cancel()
 	sendErr := s.Mailer.Send(sendCtx, *message)
 
-	_, err = s.changeCustomer(ctx, target.DealerID, target.CustomerID, func(tx *database.Tx, row dbgen.Customer) error {
+	_, err = s.changeCustomer(ctx, dealerID, id, func(tx *database.Tx, row dbgen.Customer) error {
 		if row.Email != message.To || !isInvitationDue(row) {
 			return nil
 		}

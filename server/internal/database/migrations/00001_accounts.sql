@@ -51,6 +51,8 @@ CREATE TABLE customers (
     search_text text COLLATE "C" NOT NULL,
     invite_state text NOT NULL DEFAULT 'pending'
         CHECK (invite_state IN ('pending', 'sent', 'accepted', 'failed')),
+    -- Counts the requests to invite, so that only the latest one's job retries.
+    invite_sequence integer NOT NULL DEFAULT 0,
     password_hash text,
     active boolean NOT NULL DEFAULT true,
     created_by uuid NOT NULL,

@@ -42,6 +42,10 @@ UPDATE customers SET password_hash = $2 WHERE id = $1;
 -- name: SetInviteState :exec
 UPDATE customers SET invite_state = $2 WHERE id = $1;
 
+-- name: MarkInvitePending :one
+UPDATE customers SET invite_state = 'pending', invite_sequence = invite_sequence + 1 WHERE id = $1
+RETURNING invite_sequence;
+
 -- name: DeleteCustomer :exec
 UPDATE customers SET deleted_at = now(), password_hash = NULL WHERE id = $1;
 
