@@ -9,6 +9,7 @@ import (
 	"trackwright/internal/api"
 	"trackwright/internal/apperror"
 	"trackwright/internal/database"
+	"trackwright/internal/device"
 	"trackwright/internal/filestore"
 	"trackwright/internal/identity"
 )
@@ -27,7 +28,7 @@ func (s *Service) Delete(ctx context.Context, actor identity.Actor, id uuid.UUID
 			return err
 		}
 		if record.FittedDevice != nil {
-			return apperror.New(api.ErrorCodeVehicleHasDevice, "the vehicle has device %s", record.FittedDevice.Serial)
+			return newDeviceConflict(ctx, tx, record.FittedDevice.Serial)
 		}
 		if err := deleteRows(ctx, tx, id); err != nil {
 			return err
@@ -36,6 +37,16 @@ func (s *Service) Delete(ctx context.Context, actor identity.Actor, id uuid.UUID
 			Registration: record.Registration, CustomerID: &record.CustomerID, CustomerName: record.CustomerName,
 		})
 	})
+}
+
+func newDeviceConflict(ctx context.Context, tx *database.Tx, serial string) error {
+	fitted, err := device.Find(ctx, tx, serial)
+	if err != nil {
+		return err
+	}
+	conflict := apperror.New(api.ErrorCodeVehicleHasDevice, "the vehicle has device %s", serial)
+	conflict.Body.Device = &fitted
+	return conflict
 }
 
 func deleteRows(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
