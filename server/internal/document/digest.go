@@ -86,7 +86,7 @@ func (s *Service) MailDigest(ctx context.Context, job *river.Job[DigestArgs]) er
 		}
 		return tx.ListDigestRenewals(ctx, job.Args.Date)
 	})
-	if err != nil || !admin.Active || len(renewals) == 0 {
+	if err != nil || !admin.Active || admin.Role != api.RoleAdmin || len(renewals) == 0 {
 		return err
 	}
 	return s.Mailer.Send(ctx, buildDigest(admin.Email, renewals))
@@ -100,8 +100,8 @@ func buildDigest(recipient string, renewals []dbgen.Renewal) mail.Message {
 		Footnote:   "Open “Renewals due” in the app for everything that is due.",
 		Rows: lo.Map(lo.Slice(renewals, 0, maxDigestRows), func(renewal dbgen.Renewal, _ int) mail.Row {
 			return mail.Row{
-				Title:    renewal.Registration + " · " + kindLabels[renewal.Kind],
-				Subtitle: renewal.CustomerName,
+				Title:    renewal.Registration,
+				Subtitle: kindLabels[renewal.Kind] + " · " + renewal.CustomerName,
 				Value:    renewal.ExpiresOn.Format("2 Jan 2006"),
 			}
 		}),

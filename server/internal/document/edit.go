@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"trackwright/internal/activity"
 	"trackwright/internal/api"
@@ -14,6 +15,9 @@ import (
 	"trackwright/internal/filestore"
 	"trackwright/internal/identity"
 )
+
+// An expiry outside these years is a typing error, such as 0030 for 2030.
+const minExpiryYear, maxExpiryYear = 1980, 2199
 
 // NewDocument is an upload request.
 type NewDocument struct {
@@ -26,7 +30,7 @@ type NewDocument struct {
 
 // Create stores a document, and deletes the one that it replaces.
 func (s *Service) Create(ctx context.Context, actor identity.Actor, input NewDocument) (api.VehicleDocument, error) {
-	if err := requireExpiry(input.Kind, input.ExpiresOn); err != nil {
+	if err := validateExpiry(input.Kind, input.ExpiresOn); err != nil {
 		return api.VehicleDocument{}, err
 	}
 	return filestore.CreateWithFile(ctx, s.Files, actor.DealerID, input.ID, input.File, loadDocument,
@@ -41,7 +45,7 @@ func insertDocument(ctx context.Context, tx *database.Tx, actor identity.Actor, 
 	action := api.ActivityActionDocumentAdded
 	if input.ReplacesDocumentID != nil {
 		action = api.ActivityActionDocumentReplaced
-		if err := deleteRow(ctx, tx, *input.ReplacesDocumentID, vehicle.ID); err != nil {
+		if err := deleteReplacedRow(ctx, tx, *input.ReplacesDocumentID, vehicle.ID); err != nil {
 			return err
 		}
 	}
@@ -67,8 +71,11 @@ func (s *Service) SetExpiry(
 		if isReplay, err := tx.RegisterEdit(ctx, id, idempotencyKey); err != nil || isReplay {
 			return describeDocument(row), err
 		}
-		if err := requireExpiry(row.Kind, expiresOn); err != nil {
+		if err := validateExpiry(row.Kind, expiresOn); err != nil {
 			return api.VehicleDocument{}, err
+		}
+		if lo.FromPtr(expiresOn).Equal(lo.FromPtr(row.ExpiresOn)) {
+			return describeDocument(row), nil
 		}
 		if row, err = tx.SetDocumentExpiry(ctx, dbgen.SetDocumentExpiryParams{ID: id, ExpiresOn: expiresOn}); err != nil {
 			return api.VehicleDocument{}, err
@@ -109,11 +116,26 @@ func lockDocument(ctx context.Context, tx *database.Tx, id uuid.UUID) (dbgen.Veh
 	return row, vehicle, err
 }
 
-func requireExpiry(kind api.DocumentKind, expiresOn *time.Time) error {
+func validateExpiry(kind api.DocumentKind, expiresOn *time.Time) error {
 	if expiresOn == nil && (kind == api.DocumentKindInsurance || kind == api.DocumentKindPermit) {
 		return apperror.Invalid("expiresOn", "is required for kind %s", kind)
 	}
+	if expiresOn != nil && (expiresOn.Year() < minExpiryYear || expiresOn.Year() > maxExpiryYear) {
+		return apperror.Invalid("expiresOn", "must be in a year from %d to %d", minExpiryYear, maxExpiryYear)
+	}
 	return nil
+}
+
+// deleteReplacedRow accepts a document that a colleague has already deleted or replaced.
+func deleteReplacedRow(ctx context.Context, tx *database.Tx, id, vehicleID uuid.UUID) error {
+	row, err := tx.GetDocument(ctx, id)
+	if database.IsNotFound(err) || (err == nil && row.VehicleID != vehicleID) {
+		return apperror.NotFound("document").WithField("replacesDocumentId")
+	}
+	if err != nil {
+		return err
+	}
+	return deleteRow(ctx, tx, id, vehicleID)
 }
 
 func deleteRow(ctx context.Context, tx *database.Tx, id, vehicleID uuid.UUID) error {
