@@ -2,6 +2,7 @@ package installcheck
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -24,7 +25,7 @@ import (
 type CertificateArgs struct {
 	DealerID uuid.UUID `json:"dealerId"`
 	CheckID  uuid.UUID `json:"checkId"`
-	// TimeZone is nil for the dealer's.
+	// TimeZone is nil or empty for the dealer's.
 	TimeZone *string `json:"timeZone"`
 }
 
@@ -109,7 +110,7 @@ func (s *Service) loadSource(ctx context.Context, args CertificateArgs) (certifi
 		if err != nil {
 			return source, err
 		}
-		if source.zone, err = clock.LoadZone("timeZone", lo.FromPtrOr(args.TimeZone, dealer.TimeZone)); err != nil {
+		if source.zone, err = clock.LoadZone("timeZone", cmp.Or(lo.FromPtr(args.TimeZone), dealer.TimeZone)); err != nil {
 			return source, err
 		}
 		source.photos, err = tx.ListInstallPhotos(ctx, source.check.MappingID)

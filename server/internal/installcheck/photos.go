@@ -28,7 +28,11 @@ type NewPhoto struct {
 func (s *Service) CreatePhoto(ctx context.Context, actor identity.Actor, input NewPhoto) (api.InstallPhoto, error) {
 	return filestore.CreateWithFile(ctx, s.Files, actor.DealerID, input.ID, input.File, loadPhoto,
 		func(tx *database.Tx, fileKey string) error {
-			if err := clearPhoto(ctx, tx, actor, input.MappingID, input.Kind, api.ActivityActionPhotoAdded); err != nil {
+			owner, err := mapping.Lock(ctx, tx, input.MappingID)
+			if err != nil {
+				return err
+			}
+			if err := clearPhoto(ctx, tx, actor, owner, input.Kind, api.ActivityActionPhotoAdded); err != nil {
 				return err
 			}
 			return tx.InsertInstallPhoto(ctx, dbgen.InsertInstallPhotoParams{
@@ -41,10 +45,18 @@ func (s *Service) CreatePhoto(ctx context.Context, actor identity.Actor, input N
 func (s *Service) DeletePhoto(ctx context.Context, actor identity.Actor, id uuid.UUID) error {
 	return s.DB.WithDealerTx(ctx, actor.DealerID, func(tx *database.Tx) error {
 		row, err := tx.GetInstallPhoto(ctx, id)
-		if err != nil || row.DeletedAt != nil {
+		if err != nil {
 			return apperror.MapNoRows(err, "photo")
 		}
-		return clearPhoto(ctx, tx, actor, row.MappingID, row.Kind, api.ActivityActionPhotoDeleted)
+		owner, err := mapping.Lock(ctx, tx, row.MappingID)
+		if err != nil {
+			return err
+		}
+		// The photo may have been replaced while this transaction waited for the lock.
+		if row, err = tx.GetInstallPhoto(ctx, id); err != nil || row.DeletedAt != nil {
+			return err
+		}
+		return clearPhoto(ctx, tx, actor, owner, row.Kind, api.ActivityActionPhotoDeleted)
 	})
 }
 
@@ -74,15 +86,11 @@ func (s *Service) OpenPhotoFile(ctx context.Context, actor identity.Actor, id uu
 	return s.Files.OpenFile(ctx, row.FileKey, row.Mime)
 }
 
-// clearPhoto deletes the mapping's photo of one kind, if it has one, and logs the action.
+// clearPhoto deletes a locked mapping's photo of one kind, if it has one, and logs the action.
 func clearPhoto(
-	ctx context.Context, tx *database.Tx, actor identity.Actor, mappingID uuid.UUID, kind api.PhotoKind, action api.ActivityAction,
+	ctx context.Context, tx *database.Tx, actor identity.Actor, owner api.Mapping, kind api.PhotoKind, action api.ActivityAction,
 ) error {
-	owner, err := mapping.Lock(ctx, tx, mappingID)
-	if err != nil {
-		return err
-	}
-	fileKeys, err := tx.DeleteInstallPhoto(ctx, dbgen.DeleteInstallPhotoParams{MappingID: mappingID, Kind: kind})
+	fileKeys, err := tx.DeleteInstallPhoto(ctx, dbgen.DeleteInstallPhotoParams{MappingID: owner.ID, Kind: kind})
 	if err != nil {
 		return err
 	}
