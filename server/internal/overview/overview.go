@@ -16,6 +16,7 @@ import (
 	"trackwright/internal/device"
 	"trackwright/internal/document"
 	"trackwright/internal/identity"
+	"trackwright/internal/serial"
 	"trackwright/internal/vehicle"
 )
 
@@ -69,7 +70,11 @@ func (s *Service) GetSummary(ctx context.Context, actor identity.Actor, viewerDa
 
 // Search runs one query against devices, vehicles and customers at the same time.
 func (s *Service) Search(ctx context.Context, actor identity.Actor, query string) (api.SearchResults, error) {
-	var results api.SearchResults
+	results := api.SearchResults{Devices: []api.Device{}, Vehicles: []api.Vehicle{}, Customers: []api.Customer{}}
+	// The lists would read a query of only spaces and dashes as no filter, and return everything.
+	if serial.Normalize(query) == "" {
+		return results, nil
+	}
 	limit := matchesPerKind
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error {
