@@ -43,8 +43,13 @@ func CreateDatabase(t *testing.T) string {
 	databaseURL, err := postgres.CreateTemporary(t.Context())
 	require.NoError(t, err, "tests need PostgreSQL: set DATABASE_URL for a user who may create databases")
 	t.Cleanup(func() { assert.NoError(t, postgres.Drop(context.WithoutCancel(t.Context()), databaseURL)) })
+	return LimitPoolSize(t, databaseURL)
+}
 
-	// Small pools keep parallel tests within PostgreSQL's default of 100 connections.
+// LimitPoolSize returns databaseURL with a pool small enough to keep parallel tests within
+// PostgreSQL's default of 100 connections.
+func LimitPoolSize(t *testing.T, databaseURL string) string {
+	t.Helper()
 	location, err := url.Parse(databaseURL)
 	require.NoError(t, err)
 	query := location.Query()
@@ -56,7 +61,13 @@ func CreateDatabase(t *testing.T) string {
 // Start runs a server on a free loopback port.
 func Start(t *testing.T) *Server {
 	t.Helper()
-	db, err := database.Open(t.Context(), CreateDatabase(t))
+	return StartOnDatabase(t, CreateDatabase(t))
+}
+
+// StartOnDatabase is Start on a database that the caller creates and drops.
+func StartOnDatabase(t *testing.T, databaseURL string) *Server {
+	t.Helper()
+	db, err := database.Open(t.Context(), databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(db.Close)
 	require.NoError(t, db.Migrate(t.Context()))

@@ -1,0 +1,70 @@
+// Package api_test tests the accounts and fleet routes through HTTP, on real PostgreSQL. Every
+// response of every test is also validated against openapi.yaml.
+package api_test
+
+import (
+	"context"
+	"flag"
+	"fmt"
+	"log"
+	"strings"
+	"testing"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/require"
+
+	"trackwright/internal/devkit/postgres"
+	"trackwright/internal/devkit/testserver"
+)
+
+// databaseCount bounds the servers that run at once, whatever the core count. Each takes up to 8 of
+// PostgreSQL's default 100 connections, which other test packages share.
+const databaseCount = 4
+
+// idleDatabaseURLs is a pool, because creating and migrating a database takes longer than most tests.
+var idleDatabaseURLs = make(chan string, databaseCount)
+
+func TestMain(m *testing.M) {
+	// These defaults make the property test short and repeatable. The command line overrides them.
+	for name, value := range map[string]string{"rapid.seed": "1", "rapid.checks": "8", "rapid.nofailfile": "true"} {
+		lo.Must0(flag.Set(name, value))
+	}
+	for range databaseCount {
+		databaseURL, err := postgres.CreateTemporary(context.Background())
+		if err != nil {
+			log.Panicf("tests need PostgreSQL: set DATABASE_URL for a user who may create databases: %v", err)
+		}
+		defer func() { lo.Must0(postgres.Drop(context.Background(), databaseURL)) }()
+		idleDatabaseURLs <- databaseURL
+	}
+	m.Run()
+}
+
+// acquireDatabase returns the URL of a database without rows, which no other test uses until t ends.
+func acquireDatabase(t *testing.T) string {
+	t.Helper()
+	databaseURL := <-idleDatabaseURLs
+	t.Cleanup(func() { idleDatabaseURLs <- databaseURL })
+	require.NoError(t, deleteAllRows(t.Context(), databaseURL))
+	return testserver.LimitPoolSize(t, databaseURL)
+}
+
+// deleteAllRows keeps the migration history. TRUNCATE would be slower, since it replaces every file.
+func deleteAllRows(ctx context.Context, databaseURL string) error {
+	connection, err := pgx.Connect(ctx, databaseURL)
+	if err != nil {
+		return err
+	}
+	defer connection.Close(ctx)
+	rows, _ := connection.Query(ctx, `
+		SELECT format('deleted_%s AS (DELETE FROM %1$I)', tablename) FROM pg_tables
+		WHERE schemaname = 'public' AND tablename NOT IN ('goose_db_version', 'river_migration')`)
+	deletions, err := pgx.CollectRows(rows, pgx.RowTo[string])
+	if err != nil || len(deletions) == 0 {
+		return err
+	}
+	// Foreign keys are checked at the end of a statement, so the order of the tables does not matter.
+	_, err = connection.Exec(ctx, fmt.Sprintf("WITH %s SELECT", strings.Join(deletions, ", ")))
+	return err
+}
