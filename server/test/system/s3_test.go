@@ -23,7 +23,7 @@ const (
 	bucketPath = "/buckets/documents/"
 )
 
-// The subtests share one SeaweedFS server, which takes seconds to start.
+// The subtests share one SeaweedFS server, which takes about 15 s to warm up.
 func TestS3Storage(t *testing.T) {
 	t.Parallel()
 	if _, err := exec.LookPath("weed"); err != nil {
@@ -70,8 +70,6 @@ func (d *deployment) useS3Storage() (fileAPI testserver.Client, stopS3 func()) {
 		"-s3", "-s3.port.iceberg=0", "-s3.config="+writeFile(t, "s3.json", s3Identities),
 		"-filer.localSocket="+filepath.Join(dataDirectory, "filer.sock"), "-s3.localSocket="+filepath.Join(dataDirectory, "s3.sock"))
 	command.Dir, command.Stderr = dataDirectory, t.Output()
-	// A new master waits 15 s before it creates a bucket's second volume.
-	command.Env = []string{"WEED_MASTER_VOLUME_GROWTH_COPY_1=1"}
 	ports := findFreePorts(t, "master.port", "master.port.grpc", "volume.port", "volume.port.grpc",
 		"filer.port", "filer.port.grpc", "s3.port", "s3.port.grpc")
 	for flagName, port := range ports {
