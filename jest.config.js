@@ -3,10 +3,16 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeMocks.js'],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },
 });
 
-module.exports = { projects: [createProject('ios'), createProject('android')] };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test that renders the app also compiles it.
+  testTimeout: 120_000,
+};

@@ -37,7 +37,7 @@ module.exports = defineConfig({
       gracefulShutdown: { signal: 'SIGINT', timeout: 20_000 },
     },
     {
-      command: `npx expo serve dev/preview --port ${new URL(PREVIEW_URL).port}`,
+      command: `npx expo serve dev/preview/dist --port ${new URL(PREVIEW_URL).port}`,
       cwd: __dirname,
       url: PREVIEW_URL,
     },

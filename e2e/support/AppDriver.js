@@ -97,6 +97,21 @@ class AppDriver {
     await this.page.route(API_URL + pathGlob, handler, options);
   }
 
+  /** Lets the next request to a path reach the server, and loses its response. */
+  async dropNextResponse(path) {
+    await this.interceptRequests(path, (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+  }
+
+  /** Goes from a list of customers to the new customer's details. */
+  async createCustomer(fields) {
+    await this.tapControls('New customer');
+    await this.fillCustomer(fields);
+    await this.tapControls('Save customer');
+    await expect(this.getControl('Edit customer')).toBeVisible();
+  }
+
   async fillCustomer({
     name = 'Hilltop Dairy',
     mobile = '90000 00104',

@@ -38,12 +38,14 @@ export function showSavedToast(record, subject) {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={RENDERERS}
-      position="bottom"
-      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
-      keyboardOffset={FOOTER_CLEARANCE}
-    />
+    <View style={styles.host}>
+      <Toast
+        config={RENDERERS}
+        position="bottom"
+        bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+        keyboardOffset={FOOTER_CLEARANCE}
+      />
+    </View>
   );
 }
 
@@ -59,6 +61,8 @@ function ToastView({ icon: Icon, color, message }) {
 }
 
 const styles = StyleSheet.create({
+  // A hidden toast waits below the screen, where it must not add to the layout's height.
+  host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     maxWidth: '92%',
     flexDirection: 'row',

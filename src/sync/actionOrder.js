@@ -63,25 +63,36 @@ export function repointActions(actions, duplicate, existingId) {
 }
 
 /**
- * Appends an action. An edit of a record whose earlier action the server refused is that action's
- * correction, so it is merged in: queued behind it, the edit would wait for ever.
+ * Appends an action. If it changes a record whose earlier action the server refused, it takes that
+ * action's place: queued behind it, it would wait for ever.
  */
 export function appendAction(actions, action) {
-  const related = actions.filter((other) => other.recordId === action.recordId);
+  const changedId = action.payload.replacesDocumentId ?? action.recordId;
+  const related = actions.filter((other) => other.recordId === changedId);
   const refused = related.find((other) => other.failure?.isRefusal);
-  if (!refused || !action.type.startsWith('update')) {
+  if (!refused) {
     return [...actions, action];
   }
-  const payload = Object.assign({}, ...[...related, action].map((other) => other.payload));
-  const corrected = {
-    ...refused,
-    payload,
-    display: { ...refused.display, ...action.display },
-    attempts: 0,
-    failure: null,
-  };
-  // It moves to the end with its dependents, since it may now refer to a record queued after it.
+  // The dependents move to the end too, since a correction may refer to a record queued later.
   const dependents = getDependents(actions, refused).filter((other) => !related.includes(other));
   const others = actions.filter((other) => !related.includes(other) && !dependents.includes(other));
-  return [...others, corrected, ...dependents];
+  return [...others, ...supersedeActions(related, action), ...dependents];
+}
+
+/** Returns what stands in for one record's actions, of which the first was refused. */
+function supersedeActions(related, action) {
+  const [refused] = related;
+  if (action.type.startsWith('update')) {
+    const payload = Object.assign({}, ...[...related, action].map((other) => other.payload));
+    const display = { ...refused.display, ...action.display };
+    return [{ ...refused, payload, display, attempts: 0, failure: null }];
+  }
+  if (refused.type !== 'createDocument') {
+    return [action];
+  }
+  // The server never had the document, so there is nothing of it to delete or replace.
+  const { replacesDocumentId } = refused.payload;
+  return action.type === 'deleteDocument'
+    ? []
+    : [{ ...action, payload: { ...action.payload, replacesDocumentId } }];
 }

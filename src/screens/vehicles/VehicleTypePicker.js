@@ -1,17 +1,19 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { VEHICLE_TYPE_ICONS } from '../../components/icons';
 import { Touchable } from '../../components/Touchable';
 import { VEHICLE_TYPE_LABELS } from '../../constants/labels';
-import { FIXED_COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
+import { FIXED_COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 
+const MIN_OPTION_WIDTH = 47;
 const SHORT_LABELS = { ...VEHICLE_TYPE_LABELS, two_wheeler: '2-wheel' };
 
 export function VehicleTypePicker({ control }) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { field } = useController({ control, name: 'type' });
 
   return (
@@ -31,10 +33,10 @@ export function VehicleTypePicker({ control }) {
             onPress={() => {
               field.onChange(type);
             }}
-            style={[styles.option, surface]}
+            style={[styles.option, surface, { flexBasis: MIN_OPTION_WIDTH * fontScale }]}
           >
             <Icon size={22} color={color} />
-            <AppText variant="badge" color={color}>
+            <AppText variant="badge" color={color} style={styles.label}>
               {SHORT_LABELS[type]}
             </AppText>
           </Touchable>
@@ -50,11 +52,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: SPACING.xs,
     marginTop: SPACING.xs,
-    marginHorizontal: -SPACING.xs,
   },
+  label: { letterSpacing: -0.3 },
   option: {
     flexGrow: 1,
-    minWidth: TOUCH_TARGET,
     alignItems: 'center',
     gap: 2,
     paddingVertical: 10,

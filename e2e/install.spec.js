@@ -1,0 +1,172 @@
+const {
+  buildCustomer,
+  buildDevice,
+  buildVehicle,
+  createDealer,
+  listMail,
+  setTracker,
+  turnKeyOnAndOff,
+} = require('./support/backend');
+const { expect, PDF_FILE, test } = require('./support/test');
+
+async function openFittedDevice(app, { deviceFields, email } = {}) {
+  const device = buildDevice(deviceFields);
+  const vehicles = [buildVehicle({ deviceSerial: device.serial })];
+  const dealer = await createDealer({
+    devices: [device],
+    customers: [buildCustomer({ ...(email && { email }), vehicles })],
+  });
+  await app.signIn(dealer.installer);
+  await app.tapControls('Devices', device.serial);
+  return device.serial;
+}
+
+async function passCheck(app, options) {
+  await turnKeyOnAndOff(await openFittedDevice(app, options));
+  await app.tapControls('Install check');
+  await expect(app.getText('Install check passed')).toBeVisible();
+}
+
+test('a whole install runs from sign-in to a passed check', async ({ app }) => {
+  const { serial, ...device } = buildDevice();
+  const dealer = await createDealer({ devices: [{ serial, ...device }] });
+  await app.signIn(dealer.installer);
+
+  await app.tapControls('Add Vehicle', 'New customer');
+  await app.fillCustomer();
+  await app.tapControls('Save customer');
+  await app.scanCode(`P/N:S2-10ABC;SN:MP0622A1C4F7;IMEI:${serial}`);
+  await app.fillVehicle();
+  await app.tapControls('Truck', 'Next: documents');
+  await app.chooseFile('Insurance: choose file', PDF_FILE);
+  await app.pickDate('Set expiry date', '2031-03-31');
+  await app.tapControls('Save');
+  await expect(app.getText('Turn the ignition on, then off')).toBeVisible();
+  await turnKeyOnAndOff(serial);
+  await app.tapControls('Install check');
+
+  await expect(app.getText('Install check passed')).toBeVisible();
+  await app.tapControls('Done', 'Devices');
+  await expect(app.getControl(serial)).toContainText('Installed');
+  const { mapping } = await dealer.fetchRecord(`/devices/${serial}`);
+  expect(await dealer.fetchRecord(`/vehicles/${mapping.vehicleId}`)).toMatchObject({
+    customerName: 'Hilltop Dairy',
+    type: 'truck',
+    documents: [{ kind: 'insurance', expiresOn: '2031-03-31' }],
+    mappings: [{ installCheckPassed: true }],
+  });
+});
+
+test('an install for an existing customer takes at most 8 taps', async ({ app }) => {
+  const device = buildDevice();
+  await app.signIn(
+    (await createDealer({ devices: [device], customers: [buildCustomer()] })).installer,
+  );
+
+  await app.tapControls('Add Vehicle', 'Lakeside Logistics');
+  await app.scanCode(device.serial);
+  await app.fillVehicle();
+  await turnKeyOnAndOff(device.serial);
+  await app.tapControls('Truck', 'Next: documents', 'Save', 'Install check');
+
+  await expect(app.getText('Install check passed')).toBeVisible();
+  expect(app.tapCount).toBeLessThanOrEqual(8);
+});
+
+test('the badge goes Stale when the tracker stops reporting', async ({ app }) => {
+  await openFittedDevice(app, { deviceFields: { isPaused: true, silentSeconds: 180 } });
+
+  await expect(app.getText('Stale')).toBeVisible();
+});
+
+test('a tile follows the tracker', async ({ app }) => {
+  const serial = await openFittedDevice(app);
+  await expect(app.getControl('Ignition Off')).toBeVisible();
+
+  await setTracker(serial, { isKeyOn: true });
+
+  await expect(app.getControl('Ignition On')).toBeVisible();
+});
+
+test('a switched supply fails, passes once it is rewired, and yields its certificate', async ({
+  app,
+  page,
+}) => {
+  const serial = await openFittedDevice(app, { deviceFields: { fault: 'switched_supply' } });
+  await turnKeyOnAndOff(serial, 'switched_supply');
+  await app.tapControls('Install check');
+  await expect(app.getText('Install check failed')).toBeVisible();
+  await expect(app.getText('Likely wired to a switched supply')).toBeVisible();
+
+  await turnKeyOnAndOff(serial);
+  await app.tapControls('Back to live signals', 'Install check');
+  await expect(app.getText('Install check passed')).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await app.tapControls('Share certificate');
+  const chunks = await (await (await download).createReadStream()).toArray();
+  expect(Buffer.concat(chunks).subarray(0, 5).toString()).toBe('%PDF-');
+});
+
+test('the certificate can be e-mailed later, from the history', async ({ app }) => {
+  const email = `${buildDevice().serial}@lakeside.example`;
+  await passCheck(app, { email });
+
+  await app.tapControls(
+    'Go back',
+    'More actions',
+    'History',
+    'KA01AB1234',
+    'Passed',
+    'E-mail the certificate',
+  );
+
+  await expect
+    .poll(async () => (await listMail(email)).at(-1))
+    .toMatchObject({
+      subject: 'Installation certificate for KA01AB1234',
+      attachment: expect.any(String),
+    });
+});
+
+test('sharing warns while a photo is still uploading', async ({ app }) => {
+  await passCheck(app);
+  await app.interceptRequests('/mappings/*/photos', () => {});
+
+  await app.tapControls('Add wiring photo', 'Take photo', 'Share certificate');
+
+  await expect(app.getText('A photo is still uploading')).toBeVisible();
+});
+
+test('an install photo is uploaded', async ({ app, page }) => {
+  await passCheck(app);
+  const upload = page.waitForResponse(
+    (response) => response.url().endsWith('/photos') && response.request().method() === 'POST',
+  );
+
+  await app.tapControls('Add wiring photo', 'Take photo');
+
+  expect(await (await upload).json()).toMatchObject({ kind: 'wiring', mime: 'image/jpeg' });
+});
+
+test('"Add another" keeps the customer, make, model and type', async ({ app }) => {
+  await passCheck(app);
+  await app.setOffline(true);
+
+  await app.tapControls('Add another for this customer');
+  await app.scanCode(buildDevice().serial);
+
+  await expect(app.getText('Lakeside Logistics')).toBeVisible();
+  await expect(app.getField('Make')).toHaveValue('Tata');
+  await expect(app.getField('Model')).toHaveValue('Ace');
+  await expect(app.getControl('Truck')).toBeChecked();
+});
+
+test('"Restart check" asks for the key to be turned again', async ({ app }) => {
+  await turnKeyOnAndOff(await openFittedDevice(app));
+  await expect(app.getText('Every signal is good')).toBeVisible();
+
+  await app.tapControls('More actions', 'Restart check');
+
+  await expect(app.getText('Turn the ignition on, then off')).toBeVisible();
+});

@@ -1,0 +1,94 @@
+import {
+  buildCustomerCreate,
+  buildCustomerUpdate,
+  buildDocumentCreate,
+  buildVehicleCreate,
+  buildVehicleUpdate,
+} from '../../test/support/actions';
+import {
+  appendAction,
+  getBlockedActions,
+  getDependents,
+  isSendable,
+  repointActions,
+} from './actionOrder';
+
+const REFUSAL = { code: 'customer_inactive', isRefusal: true };
+
+const customer = { id: '1', ...buildCustomerCreate('dairy') };
+const vehicle = { id: '2', ...buildVehicleCreate('tanker', 'dairy') };
+const permit = { id: '3', ...buildDocumentCreate('permit', 'tanker') };
+const vehicleEdit = { id: '4', ...buildVehicleUpdate('tanker', { year: 2020 }) };
+
+test('a failure blocks its indirect dependents', () => {
+  expect(getBlockedActions([{ ...customer, failure: REFUSAL }, vehicle, permit])).toEqual([
+    vehicle,
+    permit,
+  ]);
+});
+
+test("a failed edit of a vehicle does not block the vehicle's documents", () => {
+  expect(isSendable([{ ...vehicleEdit, failure: REFUSAL }, permit], permit)).toBe(true);
+});
+
+test('an edit has no dependents to discard', () => {
+  expect(getDependents([vehicleEdit, permit], vehicleEdit)).toEqual([]);
+});
+
+test('using the existing vehicle moves the documents to it', () => {
+  expect(repointActions([vehicle, permit], vehicle, 'existing')).toMatchObject([
+    { payload: { vehicleId: 'existing' } },
+  ]);
+});
+
+test("using the existing vehicle does not apply the duplicate's edits to it", () => {
+  expect(repointActions([vehicle, vehicleEdit], vehicle, 'existing')).toEqual([]);
+});
+
+test('an edit corrects a refused create', () => {
+  const actions = appendAction(
+    [{ ...customer, failure: REFUSAL }],
+    buildCustomerUpdate('dairy', { email: 'new@fleet.example' }),
+  );
+
+  expect(actions).toMatchObject([
+    {
+      type: 'createCustomer',
+      payload: { name: 'dairy', email: 'new@fleet.example' },
+      failure: null,
+    },
+  ]);
+});
+
+test('an edit stays separate from a create that the server may have applied', () => {
+  const unconfirmed = { ...vehicle, failure: { code: 'offline', isRefusal: false } };
+
+  expect(appendAction([unconfirmed], vehicleEdit)).toEqual([unconfirmed, vehicleEdit]);
+});
+
+test('a corrected vehicle goes after the newer customer that it now names', () => {
+  const school = { id: '5', ...buildCustomerCreate('school') };
+
+  const actions = appendAction(
+    [{ ...vehicle, failure: REFUSAL }, permit, school],
+    buildVehicleUpdate('tanker', { customerId: 'school' }),
+  );
+
+  expect(actions.map((action) => action.recordId)).toEqual(['school', 'tanker', 'permit']);
+});
+
+describe('a document that the server refused', () => {
+  const refusedPermit = { ...permit, failure: REFUSAL };
+
+  test('needs no request to be deleted', () => {
+    expect(
+      appendAction([refusedPermit], { type: 'deleteDocument', recordId: 'permit', payload: {} }),
+    ).toEqual([]);
+  });
+
+  test('gives way to its replacement', () => {
+    const replacement = { ...permit, recordId: 'new', payload: { replacesDocumentId: 'permit' } };
+
+    expect(appendAction([refusedPermit], replacement)).toEqual([{ ...replacement, payload: {} }]);
+  });
+});

@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+
+/** A phone whose storage, files and network outlive the app, and which a test controls. */
+export class FakePhone {
+  storedItems = new Map();
+  storedFiles = new Set();
+  scheduledReminders = [];
+  reportedErrors = [];
+  isStorageFull = false;
+  networkState = { isOnline: true, type: 'cellular' };
+
+  #secureItems = new Map();
+  #networkListener = null;
+  #launchCount = 0;
+
+  setNetwork(state) {
+    this.networkState = { ...this.networkState, ...state };
+    this.#networkListener?.(this.networkState);
+  }
+
+  /** Returns the adapters of a new launch. The previous launch is killed: its calls never return. */
+  launchApp() {
+    this.#networkListener?.({ isOnline: false });
+    this.#launchCount += 1;
+    const launchNumber = this.#launchCount;
+    const whileAlive =
+      (operation) =>
+      async (...args) =>
+        launchNumber === this.#launchCount ? operation(...args) : new Promise(() => {});
+    const createStorage = (items) => ({
+      getItem: whileAlive((key) => items.get(key) ?? null),
+      removeItem: whileAlive((key) => items.delete(key)),
+      setItem: whileAlive((key, value) => {
+        if (this.isStorageFull) {
+          throw new Error('database or disk is full');
+        }
+        items.set(key, value);
+      }),
+    });
+
+    return {
+      storage: createStorage(this.storedItems),
+      secureStorage: createStorage(this.#secureItems),
+      network: {
+        subscribe: (listener) => {
+          this.#networkListener = listener;
+          listener(this.networkState);
+        },
+      },
+      files: {
+        compressImage: async (uri) => ({ uri, mime: 'image/jpeg', size: 1000 }),
+        storeFile: whileAlive((uri, name) => this.storedFiles.add(name)),
+        listStoredFiles: async () => [...this.storedFiles],
+        deleteStoredFile: whileAlive((name) => this.storedFiles.delete(name)),
+        createUploadPart: async (name) => (this.storedFiles.has(name) ? name : null),
+        clearDownloads: async () => {},
+      },
+      reminders: {
+        getPermission: async () => ({ granted: true }),
+        replaceAll: async (reminders) => {
+          this.scheduledReminders = reminders;
+        },
+        subscribeToTaps: () => () => {},
+      },
+      camera: {
+        usePermission: () => ({ status: 'granted' }),
+        BarcodeCamera: (props) => <View {...props} testID="barcode-camera" />,
+      },
+      crashReporter: { captureException: (error) => this.reportedErrors.push(error) },
+      haptics: { notifySuccess() {}, notifyError() {} },
+      locale: { getRegionCode: () => 'IN' },
+      splashScreen: { hide() {} },
+      useKeepAwake() {},
+    };
+  }
+}
