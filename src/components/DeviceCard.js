@@ -50,7 +50,12 @@ export function DeviceCard({ device, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, padding: 14, borderRadius: RADIUS.card },
+  content: {
+    gap: SPACING.sm,
+    paddingVertical: 14,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
   shrink: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
 });

@@ -8,27 +8,26 @@ import { Button } from './Button';
 import { CloudOff, RefreshCw, SearchX, TriangleAlert } from './icons';
 
 const RINGS = [
-  { size: 168, opacity: 0.25 },
-  { size: 136, opacity: 0.5 },
-  { size: 104, opacity: 1 },
+  { scale: 1, opacity: 0.25 },
+  { scale: 0.81, opacity: 0.5 },
+  { scale: 0.62, opacity: 1 },
 ];
+const SHORT_SCREEN_HEIGHT = 720;
 
 export function EmptyState({ icon: Icon, tone = 'error', title, message, action }) {
   const { foreground, background } = useToneColors(tone);
+  const size = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 120 : 168;
   return (
     <View style={styles.container}>
-      <View style={styles.picture}>
-        {RINGS.map(({ size, opacity }) => (
+      <View style={[styles.picture, { width: size, height: size }]}>
+        {RINGS.map(({ scale, opacity }) => (
           <View
-            key={size}
-            style={[
-              styles.ring,
-              { width: size, height: size, opacity, backgroundColor: background },
-            ]}
+            key={scale}
+            style={[styles.ring, { opacity, backgroundColor: background, transform: [{ scale }] }]}
           />
         ))}
         <View>
-          <Icon size={46} color={foreground} />
+          <Icon size={size * 0.28} color={foreground} />
         </View>
       </View>
       <AppText variant="title" role="heading" centered>
@@ -96,13 +95,11 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xxl,
   },
   picture: {
-    width: 168,
-    height: 168,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: SPACING.md,
   },
-  ring: { position: 'absolute', borderRadius: RADIUS.pill },
+  ring: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill },
   message: { maxWidth: 300 },
   action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xxl },
 });

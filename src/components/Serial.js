@@ -20,7 +20,7 @@ export function Serial({ serial, large, color }) {
 }
 
 const styles = StyleSheet.create({
-  serial: { fontFamily: FONTS.mono, fontSize: 16 },
+  serial: { fontFamily: FONTS.mono, fontSize: 16, letterSpacing: -0.2 },
   large: { fontSize: 19, lineHeight: 26 },
   ending: { fontFamily: FONTS.monoBold },
 });

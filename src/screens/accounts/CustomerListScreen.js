@@ -42,11 +42,7 @@ export function CustomerListScreen({
       headerContent={
         <>
           {headerContent}
-          <SearchField
-            value={text}
-            onChangeText={setText}
-            placeholder="Search name, company or mobile"
-          />
+          <SearchField value={text} onChangeText={setText} placeholder="Search name or mobile" />
         </>
       }
     >

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   unit: { letterSpacing: 0 },
   footer: { marginTop: 'auto', columnGap: 0 },
   // A fixed minimum keeps the badge from jumping between lines as the text changes.
-  time: { minWidth: 52, fontSize: 12 },
+  time: { minWidth: 60, fontSize: 12 },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -21,10 +21,19 @@ function getGreeting(now) {
   return hour < 17 ? 'Good afternoon' : 'Good evening';
 }
 
+// The longest greeting must fit on one line, beside the sync count and the user menu.
+function getGreetingFontSize(screenWidth) {
+  if (screenWidth < 360) {
+    return 16;
+  }
+  return screenWidth < 390 ? 21 : 24;
+}
+
 export function HomeHeader() {
   const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const { dealer } = useProfile();
   const now = useServerNow(60_000);
 
@@ -50,7 +59,7 @@ export function HomeHeader() {
             role="heading"
             color={FIXED_COLORS.white}
             maxFontSizeMultiplier={1}
-            style={styles.greeting}
+            style={{ fontSize: getGreetingFontSize(width) }}
           >
             {getGreeting(now)}
           </AppText>
@@ -84,7 +93,6 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.md, padding: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
-  greeting: { fontSize: 22, lineHeight: 28 },
   search: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
   searchButton: {
     flex: 1,

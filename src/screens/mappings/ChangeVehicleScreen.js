@@ -116,12 +116,13 @@ export function ChangeVehicleScreen({ navigation, route }) {
 }
 
 function ChangeForm({ device, target, navigation }) {
-  const actions = useDeviceActions(device);
   const form = useForm({ defaultValues: { reason: '' } });
+  const actions = useDeviceActions(device, form.formState.isDirty);
   const [chosenOperation, setChosenOperation] = useState(null);
   const options = OPTIONS_BY_STATUS[device.status];
   const { operation, confirmLabel } =
     options.find((option) => option.operation === chosenOperation) ?? options[0];
+  const showsMove = operation === 'fit' && Boolean(target);
 
   const pickVehicle = () => navigation.navigate('VehiclePicker', { device });
   const confirmChange = {
@@ -141,7 +142,7 @@ function ChangeForm({ device, target, navigation }) {
       footer={<ChangeFooter mappingChange={actions.mappingChange} {...buttonProps} />}
     >
       <ScrollContent>
-        <CurrentPlacement device={device} />
+        <CurrentPlacement device={device} hidesVehicle={showsMove} />
         <SectionHeader title="What are you doing with it?" />
         {options.map((option) => (
           <OptionCard
@@ -154,9 +155,9 @@ function ChangeForm({ device, target, navigation }) {
           />
         ))}
         {operation === 'service' && (
-          <ServiceReasonField form={form} hint="The repairer sees this on the ticket." />
+          <ServiceReasonField form={form} hint="This goes on the service ticket." />
         )}
-        {operation === 'fit' && target && (
+        {showsMove && (
           <>
             <SectionHeader title="Move" action={{ label: 'Change', onPress: pickVehicle }} />
             <MoveCard from={device.mapping?.vehicle} to={target} />
@@ -167,12 +168,12 @@ function ChangeForm({ device, target, navigation }) {
   );
 }
 
-function CurrentPlacement({ device }) {
+function CurrentPlacement({ device, hidesVehicle }) {
   return (
     <>
       <RowGroup>
         <DeviceRow device={device} />
-        {device.mapping && <VehicleRow vehicle={device.mapping.vehicle} />}
+        {device.mapping && !hidesVehicle && <VehicleRow vehicle={device.mapping.vehicle} />}
       </RowGroup>
       {device.ticket && <TicketCard ticket={device.ticket} />}
     </>

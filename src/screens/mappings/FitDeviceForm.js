@@ -14,8 +14,8 @@ import { ServiceReasonField } from './ServiceReasonField';
 import { useDeviceActions } from './useDeviceActions';
 
 export function FitDeviceForm({ title, vehicle, device, confirmedDevice, onRescan }) {
-  const { fitDevice, mappingChange } = useDeviceActions(device);
   const form = useForm({ defaultValues: { reason: '' } });
+  const { fitDevice, mappingChange } = useDeviceActions(device, form.formState.isDirty);
   const faultyDevice =
     vehicle.fittedDevice?.serial === device.serial ? undefined : vehicle.fittedDevice;
 

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { showSuccessToast } from '../../components/toasts';
 import { useConfirm } from '../../context/confirmation';
 import { useWorkspace } from '../../context/workspace';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { cacheDevice } from '../../queries/cachedRecords';
 import { generateId } from '../../utils/records';
 import {
@@ -14,9 +15,10 @@ import {
 import { useMappingChange } from './useMappingChange';
 
 /** The things that an installer can do with a device. Each ends on the screen that comes next. */
-export function useDeviceActions(device) {
+export function useDeviceActions(device, hasUnsavedInput) {
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const allowLeaving = useLeaveGuard(hasUnsavedInput);
   const { api, queryClient, draftsStore } = useWorkspace();
   const { runChange, ...mappingChange } = useMappingChange();
   const deviceFields = { deviceId: device.id, expectedDeviceMappingId: device.mapping?.id };
@@ -35,6 +37,7 @@ export function useDeviceActions(device) {
   }
 
   function finishAndGoBack(changes, message) {
+    allowLeaving();
     navigation.goBack();
     finishChange(changes, message);
   }
@@ -46,6 +49,7 @@ export function useDeviceActions(device) {
     fitDevice(vehicle, replacement) {
       const request = { id: generateId(), ...deviceFields, vehicleId: vehicle.id, ...replacement };
       return runChange(buildMappingCreation(api, request, confirmDisplacing), (mapping) => {
+        allowLeaving();
         navigation.popTo('DeviceLive', { serial: device.serial });
         draftsStore.getState().saveScannedSerial(vehicle.registration, undefined);
         finishChange({ status: 'installed', mapping }, `Fitted to ${vehicle.registration}`);

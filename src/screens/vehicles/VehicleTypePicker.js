@@ -36,7 +36,7 @@ export function VehicleTypePicker({ control }) {
             style={[styles.option, surface, { flexBasis: MIN_OPTION_WIDTH * fontScale }]}
           >
             <Icon size={22} color={color} />
-            <AppText variant="badge" color={color} style={styles.label}>
+            <AppText variant="badge" color={color} numberOfLines={1} style={styles.label}>
               {SHORT_LABELS[type]}
             </AppText>
           </Touchable>
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     marginTop: SPACING.xs,
   },
-  label: { letterSpacing: -0.3 },
+  label: { fontSize: 11.5, letterSpacing: -0.4 },
   option: {
     flexGrow: 1,
     alignItems: 'center',
