@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { useToneColors } from '../hooks/useColors';
