@@ -14,7 +14,8 @@ type Clock func() time.Time
 // LoadZone returns the IANA time zone of that name, or an error that names field.
 func LoadZone(field, name string) (*time.Location, error) {
 	zone, err := time.LoadLocation(name)
-	if err != nil {
+	// LoadLocation reads "" as UTC, and "Local" as the zone of whichever host runs the instance.
+	if err != nil || name == "" || name == "Local" {
 		return nil, apperror.Invalid(field, "%q is not an IANA time zone such as Asia/Kolkata", name)
 	}
 	return zone, nil
