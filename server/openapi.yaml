@@ -440,7 +440,9 @@ paths:
                 vehicleId: { type: string, format: uuid }
                 kind: { $ref: '#/components/schemas/DocumentKind' }
                 expiresOn:
-                  { type: string, format: date, description: Required for insurance and permit }
+                  type: string
+                  format: date
+                  description: In the years 1980 to 2199. Required for insurance and permit
                 replacesDocumentId:
                   type: string
                   format: uuid
@@ -1366,7 +1368,8 @@ components:
       additionalProperties: false
       required: [expiresOn]
       properties:
-        expiresOn: { type: string, format: date, nullable: true }
+        expiresOn:
+          { type: string, format: date, nullable: true, description: In the years 1980 to 2199 }
     Renewal:
       type: object
       required: [documentId, kind, expiresOn, vehicleId, registration, customerName]
