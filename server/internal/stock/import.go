@@ -24,7 +24,7 @@ type Service struct{ DB *database.DB }
 type ImportOptions struct {
 	// DryRun checks every row and stores nothing.
 	DryRun bool
-	// OnProgress, if set, is called after each write with the number of rows done so far.
+	// OnProgress, if set, is called with the number of rows stored so far, or checked in a dry run.
 	OnProgress func(rowCount int)
 }
 
@@ -49,7 +49,7 @@ func importRows(ctx context.Context, tx *database.Tx, dealerID uuid.UUID, rows [
 	if err := tx.LockDeviceIdentifiers(ctx); err != nil {
 		return ImportCounts{}, err
 	}
-	owners, err := loadOwners(ctx, tx, rows)
+	owners, err := loadOwners(ctx, tx, rows, options)
 	if err != nil {
 		return ImportCounts{}, err
 	}
@@ -74,7 +74,8 @@ func importRows(ctx context.Context, tx *database.Tx, dealerID uuid.UUID, rows [
 }
 
 // loadOwners returns the device, of any dealer, that each of the rows' identifiers belongs to.
-func loadOwners(ctx context.Context, tx *database.Tx, rows []stockfile.Row) (map[string]dbgen.Device, error) {
+func loadOwners(ctx context.Context, tx *database.Tx, rows []stockfile.Row, options ImportOptions) (map[string]dbgen.Device, error) {
+	checkedCount := 0
 	devicesByIdentifier := map[string]dbgen.Device{}
 	for chunk := range slices.Chunk(rows, rowsPerStatement) {
 		owners, err := tx.GetIdentifierOwners(ctx, lo.FlatMap(chunk, func(row stockfile.Row, _ int) []string {
@@ -85,6 +86,9 @@ func loadOwners(ctx context.Context, tx *database.Tx, rows []stockfile.Row) (map
 		}
 		for _, owner := range owners {
 			devicesByIdentifier[owner.Identifier] = owner.Device
+		}
+		if checkedCount += len(chunk); options.DryRun && options.OnProgress != nil {
+			options.OnProgress(checkedCount)
 		}
 	}
 	return devicesByIdentifier, nil

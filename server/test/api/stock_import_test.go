@@ -113,6 +113,17 @@ func TestConflictInTheLastRowStoresNoRow(t *testing.T) {
 	assert.Zero(t, f.getSummary().DeviceCounts)
 }
 
+func TestLargeDryRunReportsItsProgress(t *testing.T) {
+	f := newFixture(t)
+	var rowCounts []int
+	options := stock.ImportOptions{DryRun: true, OnProgress: func(rowCount int) { rowCounts = append(rowCounts, rowCount) }}
+
+	_, err := f.importRows(options, buildRows(largeRowCount)...)
+
+	require.NoError(t, err)
+	assert.Equal(t, []int{10_000, largeRowCount}, rowCounts)
+}
+
 func TestLargeImportReportsItsProgress(t *testing.T) {
 	f := newFixture(t)
 	var rowCounts []int
