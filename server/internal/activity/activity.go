@@ -35,7 +35,7 @@ func (s *Service) List(ctx context.Context, actor identity.Actor, params api.Lis
 	if request.After.Time.IsZero() {
 		request.After.Time = lo.FromPtr(params.To)
 	}
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.ActivityList, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.ActivityList, error) {
 		rows, err := listRows(ctx, tx, params, request)
 		if err != nil {
 			return api.ActivityList{}, err

@@ -32,7 +32,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (identity.Acto
 
 // GetProfile returns the signed-in installer and their dealer.
 func (s *Service) GetProfile(ctx context.Context, actor identity.Actor) (api.Profile, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Profile, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Profile, error) {
 		return s.loadProfile(ctx, tx, actor.SessionID)
 	})
 }

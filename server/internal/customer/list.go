@@ -33,7 +33,7 @@ func (s *Service) List(ctx context.Context, actor identity.Actor, params api.Lis
 		return api.CustomerList{}, err
 	}
 	search := strings.Join(strings.Fields(lo.FromPtr(params.Search)), " ")
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.CustomerList, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.CustomerList, error) {
 		keys, err := tx.ListCustomerKeys(ctx, dbgen.ListCustomerKeysParams{
 			Text: foldText(search), Digits: getMobileDigits(search),
 			AfterName: request.After.Text, AfterID: request.After.ID, RowLimit: request.RowLimit(),

@@ -32,7 +32,7 @@ type Service struct {
 
 // Get returns a customer who has not been deleted.
 func (s *Service) Get(ctx context.Context, actor identity.Actor, id uuid.UUID) (api.Customer, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Customer, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Customer, error) {
 		if _, err := tx.GetCustomer(ctx, id); err != nil {
 			return api.Customer{}, apperror.MapNoRows(err, "customer")
 		}

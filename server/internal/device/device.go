@@ -27,7 +27,7 @@ type Service struct {
 
 // Get returns the device with that serial or tracker id.
 func (s *Service) Get(ctx context.Context, actor identity.Actor, identifier string) (api.Device, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Device, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Device, error) {
 		return Find(ctx, tx, identifier)
 	})
 }

@@ -13,7 +13,7 @@ import (
 
 // GetHistory returns a device's mappings and tickets, newest first.
 func (s *Service) GetHistory(ctx context.Context, actor identity.Actor, identifier string) (api.DeviceHistory, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.DeviceHistory, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.DeviceHistory, error) {
 		row, err := FindRow(ctx, tx, identifier)
 		if err != nil {
 			return api.DeviceHistory{}, err

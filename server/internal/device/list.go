@@ -32,7 +32,7 @@ func (s *Service) List(ctx context.Context, actor identity.Actor, params api.Lis
 	if params.Attention != nil && (search != "" || status != "") {
 		return api.DeviceList{}, apperror.Invalid("attention", "cannot be combined with search or status")
 	}
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.DeviceList, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.DeviceList, error) {
 		if params.Attention != nil {
 			return s.listNeedingAttention(ctx, tx, *params.Attention, request)
 		}

@@ -80,7 +80,7 @@ func (s *Service) queueDigests(ctx context.Context, tx *database.Tx, dealer dbge
 // MailDigest works a DigestArgs job.
 func (s *Service) MailDigest(ctx context.Context, job *river.Job[DigestArgs]) error {
 	var admin dbgen.Installer
-	renewals, err := database.QueryAsDealer(ctx, s.DB, job.Args.DealerID, func(tx *database.Tx) (_ []dbgen.Renewal, err error) {
+	renewals, err := database.ReadAsDealer(ctx, s.DB, job.Args.DealerID, func(tx *database.Tx) (_ []dbgen.Renewal, err error) {
 		if admin, err = tx.GetInstaller(ctx, job.Args.InstallerID); err != nil {
 			return nil, err
 		}

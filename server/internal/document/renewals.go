@@ -29,7 +29,7 @@ func (s *Service) ListRenewals(ctx context.Context, actor identity.Actor, params
 	if err != nil {
 		return api.RenewalList{}, err
 	}
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.RenewalList, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.RenewalList, error) {
 		today, err := dealer.ResolveToday(ctx, tx, actor.DealerID, params.Today, s.Now)
 		if err != nil {
 			return api.RenewalList{}, err
@@ -47,7 +47,7 @@ func (s *Service) ListRenewals(ctx context.Context, actor identity.Actor, params
 
 // GetCalendar counts the renewals on each of the next expiry dates.
 func (s *Service) GetCalendar(ctx context.Context, actor identity.Actor, viewerDate *api.Today) (api.RenewalCalendar, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.RenewalCalendar, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.RenewalCalendar, error) {
 		today, err := dealer.ResolveToday(ctx, tx, actor.DealerID, viewerDate, s.Now)
 		if err != nil {
 			return api.RenewalCalendar{}, err

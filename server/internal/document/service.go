@@ -29,7 +29,7 @@ type Service struct {
 
 // OpenFile opens the file of a document that has not been deleted.
 func (s *Service) OpenFile(ctx context.Context, actor identity.Actor, id uuid.UUID) (filestore.File, error) {
-	row, err := database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (dbgen.VehicleDocument, error) {
+	row, err := database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (dbgen.VehicleDocument, error) {
 		return getCurrentRow(ctx, tx, id)
 	})
 	if err != nil {

@@ -73,7 +73,7 @@ func (s *Service) MailCertificate(ctx context.Context, job *river.Job[Certificat
 		return err
 	}
 	facts := source.check.Facts
-	recipient, err := database.QueryAsDealer(ctx, s.DB, job.Args.DealerID, func(tx *database.Tx) (dbgen.Customer, error) {
+	recipient, err := database.ReadAsDealer(ctx, s.DB, job.Args.DealerID, func(tx *database.Tx) (dbgen.Customer, error) {
 		return tx.GetCustomer(ctx, facts.CustomerID)
 	})
 	if database.IsNotFound(err) {
@@ -99,7 +99,7 @@ func (s *Service) MailCertificate(ctx context.Context, job *river.Job[Certificat
 }
 
 func (s *Service) loadSource(ctx context.Context, args CertificateArgs) (certificateSource, error) {
-	return database.QueryAsDealer(ctx, s.DB, args.DealerID, func(tx *database.Tx) (source certificateSource, err error) {
+	return database.ReadAsDealer(ctx, s.DB, args.DealerID, func(tx *database.Tx) (source certificateSource, err error) {
 		if source.check, err = loadCheck(ctx, tx, args.CheckID); err != nil {
 			return source, err
 		}

@@ -62,7 +62,7 @@ func (s *Service) Run(ctx context.Context, actor identity.Actor, mappingID uuid.
 
 // Get returns a stored attempt.
 func (s *Service) Get(ctx context.Context, actor identity.Actor, id uuid.UUID) (api.InstallCheck, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.InstallCheck, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.InstallCheck, error) {
 		return loadCheck(ctx, tx, id)
 	})
 }
@@ -75,7 +75,7 @@ func (s *Service) List(
 	if err != nil {
 		return api.InstallCheckList{}, err
 	}
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.InstallCheckList, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.InstallCheckList, error) {
 		if _, err := mapping.Load(ctx, tx, mappingID); err != nil {
 			return api.InstallCheckList{}, err
 		}

@@ -62,7 +62,7 @@ func (s *Service) DeletePhoto(ctx context.Context, actor identity.Actor, id uuid
 
 // ListPhotos returns a mapping's photos.
 func (s *Service) ListPhotos(ctx context.Context, actor identity.Actor, mappingID uuid.UUID) (api.InstallPhotoList, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.InstallPhotoList, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.InstallPhotoList, error) {
 		if _, err := mapping.Load(ctx, tx, mappingID); err != nil {
 			return api.InstallPhotoList{}, err
 		}
@@ -74,7 +74,7 @@ func (s *Service) ListPhotos(ctx context.Context, actor identity.Actor, mappingI
 
 // OpenPhotoFile opens the file of a photo that has not been deleted.
 func (s *Service) OpenPhotoFile(ctx context.Context, actor identity.Actor, id uuid.UUID) (filestore.File, error) {
-	row, err := database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (dbgen.InstallPhoto, error) {
+	row, err := database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (dbgen.InstallPhoto, error) {
 		return tx.GetInstallPhoto(ctx, id)
 	})
 	if database.IsNotFound(err) || row.DeletedAt != nil {

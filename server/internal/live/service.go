@@ -5,7 +5,6 @@ import (
 	"context"
 
 	"trackwright/internal/api"
-	"trackwright/internal/apperror"
 	"trackwright/internal/clock"
 	"trackwright/internal/database"
 	"trackwright/internal/device"
@@ -53,16 +52,28 @@ func (s *Service) RestartCheck(ctx context.Context, actor identity.Actor, identi
 // RunBenchTest judges an unmapped device, then restarts its window so that the bench's readings
 // cannot pass an install.
 func (s *Service) RunBenchTest(ctx context.Context, actor identity.Actor, identifier string) (api.CheckResult, error) {
-	feed, err := s.loadFeed(ctx, actor, identifier)
-	if err != nil {
-		return api.CheckResult{}, err
-	}
-	if feed.device.Status == api.DeviceStatusInstalled {
-		return api.CheckResult{}, apperror.New(api.ErrorCodeDeviceInstalled, "the device is installed; run the check on its mapping")
-	}
-	return telemetry.GetCheckResult(feed.Evaluate(s.Now())), s.RestartCheck(ctx, actor, identifier)
+	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.CheckResult, error) {
+		row, err := device.FindRow(ctx, tx, identifier)
+		if err != nil {
+			return api.CheckResult{}, err
+		}
+		current, err := device.Lock(ctx, tx, row.ID)
+		if err != nil {
+			return api.CheckResult{}, err
+		}
+		if current.Status == api.DeviceStatusInstalled {
+			return api.CheckResult{}, device.NewStatusConflict(current)
+		}
+		feed, err := LoadFeed(ctx, tx, row)
+		if err != nil {
+			return api.CheckResult{}, err
+		}
+		return telemetry.GetCheckResult(feed.Evaluate(s.Now())), device.RestartCheckWindow(ctx, tx, row.ID, s.Now())
+	})
 }
 
+// loadFeed avoids ReadAsDealer: TRUNCATE hides reports from an earlier snapshot too, which may not
+// yet hold their merge.
 func (s *Service) loadFeed(ctx context.Context, actor identity.Actor, identifier string) (*Feed, error) {
 	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (*Feed, error) {
 		row, err := device.FindRow(ctx, tx, identifier)

@@ -81,7 +81,7 @@ func checkPreconditions(records lockedRecords, input api.NewMapping) error {
 	isMove := isExpectedMapping(current.Mapping, input.ExpectedDeviceMappingID) && current.Mapping.VehicleID != input.VehicleID
 	switch {
 	case !isNewInstall && !isMove:
-		return newStatusConflict(current)
+		return device.NewStatusConflict(current)
 	case records.displaced == nil && input.ExpectedVehicleMappingID != nil:
 		return apperror.New(api.ErrorCodeMappingEnded, "expectedVehicleMappingId is outdated: the vehicle has no device")
 	case records.displaced != nil && !isExpectedMapping(records.displaced.Mapping, input.ExpectedVehicleMappingID):

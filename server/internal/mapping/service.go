@@ -16,13 +16,6 @@ import (
 	"trackwright/internal/identity"
 )
 
-var conflictCodes = map[api.DeviceStatus]api.ErrorCode{
-	api.DeviceStatusUnassigned: api.ErrorCodeDeviceUnassigned,
-	api.DeviceStatusInstalled:  api.ErrorCodeDeviceInstalled,
-	api.DeviceStatusInService:  api.ErrorCodeDeviceInService,
-	api.DeviceStatusRetired:    api.ErrorCodeDeviceRetired,
-}
-
 // Service holds every operation that changes a device's status.
 type Service struct {
 	DB  *database.DB
@@ -31,7 +24,7 @@ type Service struct {
 
 // Get returns a mapping, open or ended.
 func (s *Service) Get(ctx context.Context, actor identity.Actor, id uuid.UUID) (api.Mapping, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Mapping, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Mapping, error) {
 		return Load(ctx, tx, id)
 	})
 }
@@ -97,14 +90,6 @@ func (s *Service) closeMapping(ctx context.Context, tx *database.Tx, mapping api
 
 func setUnmappedStatus(ctx context.Context, tx *database.Tx, deviceID uuid.UUID, status api.DeviceStatus) error {
 	return tx.SetDeviceStatus(ctx, dbgen.SetDeviceStatusParams{ID: deviceID, Status: status, Registration: nil})
-}
-
-// newStatusConflict tells a client that a device is not in the state that its request assumed.
-func newStatusConflict(current api.Device) error {
-	conflict := apperror.New(conflictCodes[current.Status],
-		"device %s has status %s, and the request does not match its current state", current.Serial, current.Status)
-	conflict.Body.Device = &current
-	return conflict
 }
 
 // isExpectedMapping reports whether the client named the open mapping that it is about to end.

@@ -17,7 +17,7 @@ import (
 
 // GetTicket returns a ticket, open or closed.
 func (s *Service) GetTicket(ctx context.Context, actor identity.Actor, id uuid.UUID) (api.ServiceTicket, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.ServiceTicket, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.ServiceTicket, error) {
 		return loadTicket(ctx, tx, id)
 	})
 }
@@ -36,7 +36,7 @@ func (s *Service) CreateTicket(ctx context.Context, actor identity.Actor, input 
 				return err
 			}
 			if !isExpectedMapping(current.Mapping, input.ExpectedDeviceMappingID) {
-				return newStatusConflict(current)
+				return device.NewStatusConflict(current)
 			}
 			return s.sendForService(ctx, tx, actor, *current.Mapping, input.ID, reason)
 		})
@@ -76,7 +76,7 @@ func (s *Service) Retire(ctx context.Context, actor identity.Actor, identifier s
 			return current, err
 		}
 		if current.Status == api.DeviceStatusInstalled {
-			return api.Device{}, newStatusConflict(current)
+			return api.Device{}, device.NewStatusConflict(current)
 		}
 		if err := changeUnmappedDevice(ctx, tx, actor, current, api.DeviceStatusRetired, api.ActivityActionDeviceRetired); err != nil {
 			return api.Device{}, err

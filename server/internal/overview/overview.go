@@ -33,7 +33,7 @@ type Service struct {
 
 // GetSummary counts the dealer's records and the work that needs attention.
 func (s *Service) GetSummary(ctx context.Context, actor identity.Actor, viewerDate *api.Today) (api.Summary, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Summary, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Summary, error) {
 		today, err := dealer.ResolveToday(ctx, tx, actor.DealerID, viewerDate, s.Now)
 		if err != nil {
 			return api.Summary{}, err

@@ -27,7 +27,7 @@ func (s *Service) List(ctx context.Context, dealerID uuid.UUID, params api.ListI
 	if err != nil {
 		return api.InstallerList{}, err
 	}
-	return database.QueryAsDealer(ctx, s.DB, dealerID, func(tx *database.Tx) (api.InstallerList, error) {
+	return database.ReadAsDealer(ctx, s.DB, dealerID, func(tx *database.Tx) (api.InstallerList, error) {
 		rows, err := tx.ListInstallers(ctx, dbgen.ListInstallersParams{
 			AfterName: request.After.Text, AfterID: request.After.ID, RowLimit: request.RowLimit(),
 		})

@@ -27,7 +27,7 @@ type Service struct {
 
 // Get returns a vehicle that has not been deleted, with its documents and mappings.
 func (s *Service) Get(ctx context.Context, actor identity.Actor, id uuid.UUID) (api.Vehicle, error) {
-	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Vehicle, error) {
+	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Vehicle, error) {
 		if _, err := tx.GetVehicle(ctx, id); err != nil {
 			return api.Vehicle{}, apperror.MapNoRows(err, "vehicle")
 		}
@@ -41,7 +41,7 @@ func (s *Service) List(ctx context.Context, dealerID uuid.UUID, params api.ListV
 	if err != nil {
 		return api.VehicleList{}, err
 	}
-	return database.QueryAsDealer(ctx, s.DB, dealerID, func(tx *database.Tx) (api.VehicleList, error) {
+	return database.ReadAsDealer(ctx, s.DB, dealerID, func(tx *database.Tx) (api.VehicleList, error) {
 		ids, err := listIDs(ctx, tx, params, request)
 		if err != nil {
 			return api.VehicleList{}, err

@@ -5,8 +5,12 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"trackwright/internal/api"
+	"trackwright/internal/database"
+	"trackwright/internal/database/dbgen"
 	"trackwright/internal/devkit/apiclient"
 )
 
@@ -89,4 +93,31 @@ func TestVehicleIsNeverBothMappedAndDeleted(t *testing.T) {
 
 		assert.Equal(t, 1, statuses[http.StatusCreated]+statuses[http.StatusNoContent], statuses)
 	}
+}
+
+func TestDeviceReadDuringARemovalKeepsItsMapping(t *testing.T) {
+	f := newFixture(t)
+	mapping := f.createMapping()
+	expected := f.getDevice(mapping.DeviceSerial)
+	var actual api.Device
+	var reader errgroup.Group
+
+	// The lock stops the read between its query of the device and its query of the mapping.
+	require.NoError(t, f.server.DB.WithSystemTx(t.Context(), func(tx *database.Tx) error {
+		if _, err := tx.SQL.Exec(t.Context(), "LOCK TABLE mappings"); err != nil {
+			return err
+		}
+		reader.Go(func() (err error) {
+			actual, err = apiclient.Call[api.Device](f.API, http.MethodGet, "/devices/"+mapping.DeviceSerial, nil)
+			return err
+		})
+		f.waitUntil("the read waits for the lock", func() bool {
+			return len(queryColumn[int](f, `
+				SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'`)) > 0
+		})
+		return tx.EndMapping(t.Context(), dbgen.EndMappingParams{ID: mapping.ID, EndReason: new(api.MappingEndReasonRemoved)})
+	}))
+
+	require.NoError(t, reader.Wait())
+	assert.Equal(t, expected, actual)
 }

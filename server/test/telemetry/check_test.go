@@ -118,6 +118,16 @@ func TestBenchTestRefusesAnInstalledDevice(t *testing.T) {
 	f.dealer.Post(f.getDevicePath()+"/bench-test", nil).RequireError(http.StatusConflict, api.ErrorCodeDeviceInstalled)
 }
 
+func TestRefusedBenchTestReturnsTheInstalledDevice(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.dealer.InstallDevice(f.device)
+
+	conflict := f.dealer.Post(f.getDevicePath()+"/bench-test", nil).RequireError(http.StatusConflict, api.ErrorCodeDeviceInstalled)
+
+	assert.Equal(t, new(f.getDevice()), conflict.Device)
+}
+
 func TestMappingStaysPassedAfterAFailedAttempt(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
