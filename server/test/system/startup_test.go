@@ -59,6 +59,18 @@ func TestStartupErrorHoldsNoPassword(t *testing.T) {
 	}
 }
 
+// From PostgreSQL 16, CREATEROLE alone is just as unable to grant a role that another user created.
+func TestMemberOfTheTenantRoleMigratesWithoutTheRightToGrantIt(t *testing.T) {
+	t.Parallel()
+	createDeployment(t).runCommand("migrate") // Creates the cluster-wide role.
+	d := createDeployment(t)
+	d.executeSQL(fmt.Sprintf("GRANT trackwright_tenant TO %[1]s; ALTER ROLE %[1]s NOCREATEROLE", d.useManagedOwner()))
+
+	_, err := d.tryCommand("migrate")
+
+	assert.NoError(t, err)
+}
+
 // A dump holds no roles, so a restore into another cluster loses this membership.
 func TestMissingTenantRoleMembershipStopsStartup(t *testing.T) {
 	t.Parallel()
