@@ -107,6 +107,7 @@ func (a *App) newServer(dependencies Dependencies, mailer *mail.Sender) *httpapi
 
 		IngestKeys:   &ingest.KeyVerifier{DB: db, Hub: a.hub},
 		IngestWriter: ingest.NewWriter(db),
+		Streams:      httpapi.NewStreamGroup(),
 
 		DB: db, Metrics: metrics.New(db), Logger: dependencies.Logger, Now: now,
 		TrustedProxies: a.settings.TrustedProxies, CheckSocketOrigin: dependencies.CheckSocketOrigin,

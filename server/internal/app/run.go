@@ -28,12 +28,11 @@ const (
 func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	defer a.files.Close()
 
-	// Requests that are draining still need the writer, so it outlives ctx. Ending workCtx also
-	// closes the open streams, which http.Server.Shutdown neither closes nor waits for.
+	// Requests that are draining still need the writer, so it outlives ctx.
 	workCtx, stopWork := context.WithCancel(context.WithoutCancel(ctx))
-	var workers, handlers sync.WaitGroup
+	var workers sync.WaitGroup
 	defer workers.Wait()
-	defer waitWithTimeout(&handlers, streamCloseTimeout)
+	defer a.closeStreams()
 	defer stopWork()
 	workers.Go(func() { a.hub.Run(workCtx) })
 	workers.Go(func() { a.server.IngestKeys.Run(workCtx) })
@@ -43,7 +42,7 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	}
 	workers.Go(func() { <-a.jobs.Stopped() })
 
-	apiServer := a.newHTTPServer(workCtx, trackHandlers(&handlers, a.Handler))
+	apiServer := a.newHTTPServer(workCtx, a.Handler)
 	metricsServer := a.newHTTPServer(workCtx, a.server.Metrics.NewHandler())
 
 	group, ctx := errgroup.WithContext(ctx)
@@ -69,18 +68,11 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	return nil
 }
 
-func trackHandlers(handlers *sync.WaitGroup, next http.Handler) http.Handler {
-	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		handlers.Add(1)
-		defer handlers.Done()
-		next.ServeHTTP(w, r)
-	})
-}
-
-func waitWithTimeout(group *sync.WaitGroup, timeout time.Duration) {
+// closeStreams ends the open sockets, which http.Server.Shutdown neither closes nor waits for.
+func (a *App) closeStreams() {
 	select {
-	case <-lo.Async0(group.Wait):
-	case <-time.After(timeout):
+	case <-lo.Async0(a.server.Streams.Close):
+	case <-time.After(streamCloseTimeout):
 	}
 }
 

@@ -25,20 +25,20 @@ const (
 type requestLimits struct {
 	maxConcurrent int
 	maxBodyBytes  int64
-	// workTimeout ends the request's context. Zero leaves that to the handler.
+	// workTimeout ends the request's context.
 	workTimeout time.Duration
 	// allowsSlowTransfer replaces the HTTP server's read and write timeouts with workTimeout.
 	allowsSlowTransfer bool
 }
 
 var (
-	healthLimits   = requestLimits{maxConcurrent: 128, workTimeout: 5 * time.Second}
-	publicLimits   = requestLimits{maxConcurrent: 128, maxBodyBytes: 64 << 10, workTimeout: 20 * time.Second}
-	standardLimits = requestLimits{maxConcurrent: 128, maxBodyBytes: 64 << 10, workTimeout: 20 * time.Second}
-	fileLimits     = requestLimits{maxConcurrent: 64, maxBodyBytes: 11 << 20, workTimeout: 5 * time.Minute, allowsSlowTransfer: true}
-	traccarLimits  = requestLimits{maxConcurrent: 2048, maxBodyBytes: 256 << 10, workTimeout: 20 * time.Second}
-	snapshotLimits = requestLimits{maxConcurrent: 32, maxBodyBytes: 4 << 20, workTimeout: 20 * time.Second}
-	streamLimits   = requestLimits{maxConcurrent: 10_000}
+	healthLimits    = requestLimits{maxConcurrent: 128, workTimeout: 5 * time.Second}
+	publicLimits    = requestLimits{maxConcurrent: 128, maxBodyBytes: 64 << 10, workTimeout: 20 * time.Second}
+	standardLimits  = requestLimits{maxConcurrent: 128, maxBodyBytes: 64 << 10, workTimeout: 20 * time.Second}
+	fileLimits      = requestLimits{maxConcurrent: 64, maxBodyBytes: 11 << 20, workTimeout: 5 * time.Minute, allowsSlowTransfer: true}
+	traccarLimits   = requestLimits{maxConcurrent: 2048, maxBodyBytes: 256 << 10, workTimeout: 20 * time.Second}
+	snapshotLimits  = requestLimits{maxConcurrent: 32, maxBodyBytes: 4 << 20, workTimeout: 20 * time.Second}
+	handshakeLimits = requestLimits{maxConcurrent: 1024, workTimeout: 20 * time.Second}
 )
 
 // limitOperation applies the class that the contract gives the request's operation.
@@ -73,11 +73,9 @@ func (s *Server) limitRequests(limits requestLimits) func(http.Handler) http.Han
 			}
 			defer slots.Release()
 
-			if limits.workTimeout > 0 {
-				ctx, cancel := context.WithTimeout(r.Context(), limits.workTimeout)
-				defer cancel()
-				r = r.WithContext(ctx)
-			}
+			ctx, cancel := context.WithTimeout(r.Context(), limits.workTimeout)
+			defer cancel()
+			r = r.WithContext(ctx)
 			if limits.allowsSlowTransfer {
 				controller, deadline := http.NewResponseController(w), time.Now().Add(limits.workTimeout)
 				if err := controller.SetWriteDeadline(deadline); err != nil {

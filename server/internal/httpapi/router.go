@@ -46,6 +46,7 @@ type Server struct {
 
 	IngestKeys   *ingest.KeyVerifier
 	IngestWriter *ingest.Writer
+	Streams      *StreamGroup
 
 	DB             *database.DB
 	Metrics        *metrics.Metrics
@@ -81,7 +82,7 @@ func (s *Server) NewHandler() (http.Handler, error) {
 
 	router.With(s.limitRequests(traccarLimits)).Post("/ingest/traccar", s.handleErrors(s.ingestTraccar))
 	router.With(s.limitRequests(snapshotLimits)).Post("/ingest/snapshots", s.handleErrors(s.ingestSnapshots))
-	router.With(s.limitRequests(streamLimits)).Get("/telemetry/{serial}", s.handleErrors(s.streamTelemetry))
+	router.With(s.limitRequests(handshakeLimits)).Get("/telemetry/{serial}", s.handleErrors(s.streamTelemetry))
 	pages := router.With(setPrivateHeaders, s.limitRequests(publicLimits))
 	pages.Get("/invitations/{token}", s.handleErrors(s.showInvitation))
 	pages.Post("/invitations/{token}", s.handleErrors(s.acceptInvitation))

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"net/http"
+	"runtime/debug"
 	"sync"
 	"time"
 
@@ -12,6 +13,7 @@ import (
 
 	"trackwright/internal/api"
 	"trackwright/internal/apperror"
+	"trackwright/internal/identity"
 )
 
 const (
@@ -32,21 +34,37 @@ func (s *Server) streamTelemetry(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-	socket := s.upgradeConnection(w, r)
-	if socket == nil {
-		return nil
+	if err := s.Streams.acquireSlot(r.Context()); err != nil {
+		return err
 	}
+	socket := s.upgradeConnection(w, r)
+	// Returning from the handler frees net/http's buffers and its deep stack.
+	go func() {
+		defer s.Streams.releaseSlot()
+		if socket != nil {
+			s.serveSocket(s.Streams.ctx, socket, actor, watched)
+		}
+	}()
+	return nil
+}
+
+func (s *Server) serveSocket(ctx context.Context, socket *websocket.Conn, actor identity.Actor, watched api.Device) {
+	defer func() {
+		if cause := recover(); cause != nil {
+			s.Logger.Error("stream panicked", "error", cause, "stack", string(debug.Stack()))
+		}
+	}()
 	defer socket.Close()
 	s.Metrics.OpenStreams.Inc()
 	defer s.Metrics.OpenStreams.Dec()
 
-	ctx, cancel := context.WithCancel(r.Context())
+	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
 	go func() {
 		discardMessages(socket)
 		cancel()
 	}()
-	err = s.Live.Stream(ctx, actor, watched, func(snapshot api.LiveSnapshot) error { return writeSnapshot(socket, snapshot) })
+	err := s.Live.Stream(ctx, actor, watched, func(snapshot api.LiveSnapshot) error { return writeSnapshot(socket, snapshot) })
 
 	closeCode := websocket.CloseTryAgainLater
 	if apperror.HasCode(err, api.ErrorCodeUnauthenticated) {
@@ -56,7 +74,6 @@ func (s *Server) streamTelemetry(w http.ResponseWriter, r *http.Request) error {
 	}
 	// This fails whenever it was the client that closed.
 	_ = socket.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(time.Second))
-	return nil
 }
 
 // getStreamToken also reads the subprotocols, because a browser cannot set a WebSocket's headers.
@@ -72,6 +89,7 @@ func (s *Server) upgradeConnection(w http.ResponseWriter, r *http.Request) *webs
 	upgrader := websocket.Upgrader{
 		Subprotocols:    []string{bearerSubprotocol},
 		CheckOrigin:     s.CheckSocketOrigin,
+		ReadBufferSize:  maxClientMessageSize,
 		WriteBufferPool: &socketWriteBuffers,
 		Error: func(w http.ResponseWriter, r *http.Request, _ int, reason error) {
 			s.writeError(w, r, apperror.New(api.ErrorCodeInvalidRequest, "%s", reason))
