@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { createNativeAdapters } from './src/adapters';
 import { App } from './src/App';
 import { resolveApiUrl } from './src/config/apiUrl';
+import { createAppServices } from './src/services/appServices';
 
 const { extra, hostUri } = Constants.expoConfig;
 const apiUrl = resolveApiUrl({
@@ -12,5 +13,7 @@ const apiUrl = resolveApiUrl({
   isDevelopment: __DEV__,
 });
 const adapters = createNativeAdapters({ apiUrl, sentryDsn: extra.sentryDsn });
+const services = createAppServices({ apiUrl, adapters });
+services.start();
 
-registerRootComponent(() => <App apiUrl={apiUrl} adapters={adapters} />);
+registerRootComponent(() => <App services={services} />);

@@ -5,7 +5,7 @@ import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400R
 import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -18,7 +18,6 @@ import { ToastHost } from './components/toasts';
 import { DARK_THEME, LIGHT_THEME } from './constants/paperTheme';
 import { ServicesContext } from './context/services';
 import { AppNavigator } from './navigation/AppNavigator';
-import { createAppServices } from './services/appServices';
 
 const FONT_FILES = {
   Inter_400Regular,
@@ -28,23 +27,21 @@ const FONT_FILES = {
   JetBrainsMono_700Bold,
 };
 
-/** The whole app. Its entry point hands in the server's address and the platform's adapters. */
-export function App({ apiUrl, adapters }) {
-  const [services] = useState(() => createAppServices({ apiUrl, adapters }));
+/**
+ * The root component. The entry point creates and starts `services` once, because Android remounts
+ * this component whenever it recreates the activity, and two queues would overwrite each other.
+ */
+export function App({ services }) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isStarting = useStore(services.workspaceStore, (state) => state.isStarting);
   const isReady = !isStarting && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => {
-    services.start();
-  }, [services]);
-
-  useEffect(() => {
     if (isReady) {
-      adapters.splashScreen.hide();
+      services.adapters.splashScreen.hide();
     }
-  }, [isReady, adapters]);
+  }, [isReady, services]);
 
   return (
     <GestureHandlerRootView>

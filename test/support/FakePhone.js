@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+const JPEG_FILE = { uri: 'file:///cache/scan.jpg', mime: 'image/jpeg', size: 1000 };
+
 /** A phone whose storage, files and network outlive the app, and which a test controls. */
 export class FakePhone {
   storedItems = new Map();
@@ -7,6 +9,11 @@ export class FakePhone {
   scheduledReminders = [];
   reportedErrors = [];
   isStorageFull = false;
+  /** Whether the API is unreachable although `networkState` has not noticed yet. */
+  isSignalLost = false;
+  /** The data of the reminder whose tap launched the app. */
+  launchReminder = null;
+  importDurationMs = 0;
   networkState = { isOnline: true, type: 'cellular' };
 
   #secureItems = new Map();
@@ -46,9 +53,13 @@ export class FakePhone {
           this.#networkListener = listener;
           listener(this.networkState);
         },
+        probeReachability: () => this.isSignalLost && this.setNetwork({ isOnline: false }),
       },
       files: {
-        compressImage: async (uri) => ({ uri, mime: 'image/jpeg', size: 1000 }),
+        pickDocument: async () => JPEG_FILE,
+        compressImage: () =>
+          new Promise((resolve) => setTimeout(resolve, this.importDurationMs, JPEG_FILE)),
+        getStoredUri: async (name) => (this.storedFiles.has(name) ? `file:///${name}` : null),
         storeFile: whileAlive((uri, name) => this.storedFiles.add(name)),
         listStoredFiles: async () => [...this.storedFiles],
         deleteStoredFile: whileAlive((name) => this.storedFiles.delete(name)),
@@ -60,7 +71,12 @@ export class FakePhone {
         replaceAll: async (reminders) => {
           this.scheduledReminders = reminders;
         },
-        subscribeToTaps: () => () => {},
+        subscribeToTaps: (listener) => {
+          if (this.launchReminder) {
+            listener(this.launchReminder);
+          }
+          return () => {};
+        },
       },
       camera: {
         usePermission: () => ({ status: 'granted' }),

@@ -21,10 +21,12 @@ export class FakeServer {
   /** Each write that changed a record, as `{ path, id, fields, token }`. */
   appliedWrites = [];
   writeRequestCount = 0;
+  /** Each GET, as `{ path, params }`. */
+  readRequests = [];
   expiredTokens = new Set();
   /** Taken one per write: an HTTP status, a response, 'lostRequest' or 'lostResponse'. */
   faults = [];
-  /** Response bodies by path. */
+  /** By path, a response body or a function of the query parameters that returns one. */
   reads = { '/renewals/calendar': { days: [] } };
   latencyMs = 0;
 
@@ -32,7 +34,8 @@ export class FakeServer {
 
   constructor(phone) {
     axios.defaults.adapter = async (config) => {
-      const response = phone.networkState.isOnline ? this.#respond(config) : undefined;
+      const isReachable = phone.networkState.isOnline && !phone.isSignalLost;
+      const response = isReachable ? this.#respond(config) : undefined;
       if (this.latencyMs > 0) {
         await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
       }
@@ -54,8 +57,15 @@ export class FakeServer {
       return { status: 401, data: { code: 'unauthenticated' } };
     }
     if (config.method === 'get' || config.url === '/auth/logout') {
-      const data = this.reads[config.url];
+      this.readRequests.push({ path: config.url, params: config.params });
+      const record = this.records.get(config.url.split('/').at(-1));
+      const read = this.reads[config.url] ?? (record && { ...SERVER_FIELDS, ...record });
+      const data = typeof read === 'function' ? read(config.params) : read;
       return data ? { status: 200, data } : { status: 404, data: { code: 'not_found' } };
+    }
+    if (config.url === '/auth/password') {
+      this.expiredTokens.add(config.token);
+      return { status: 200, data: { token: 'new-token' } };
     }
     this.writeRequestCount += 1;
     const fault = this.faults.shift();

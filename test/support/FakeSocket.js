@@ -22,6 +22,12 @@ export class FakeSocket {
     this.isClosed = true;
   }
 
+  /** Like Android's socket, it opens even if `close` was called during the handshake. */
+  completeHandshake() {
+    this.isClosed = false;
+    this.onopen?.();
+  }
+
   receiveMessage(message) {
     this.onmessage?.({ data: JSON.stringify(message) });
   }

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
+import { createAppServices } from '../../src/services/appServices';
 import { createSessionStore } from '../../src/stores/session';
 import { FakePhone } from './FakePhone';
 import { buildSession, FakeServer } from './FakeServer';
@@ -22,6 +23,16 @@ export const CUSTOMER = {
   active: true,
   vehicleCount: 0,
 };
+export const VEHICLE = {
+  id: 'vehicle',
+  customerId: CUSTOMER.id,
+  customerName: CUSTOMER.name,
+  registration: 'KA03HT9052',
+  make: 'Tata',
+  model: 'Ace',
+  year: 2024,
+  type: 'truck',
+};
 
 export function advanceSeconds(seconds) {
   return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
@@ -34,6 +45,40 @@ export async function pressText(...texts) {
   }
 }
 
+async function launchApp(phone) {
+  const services = createAppServices({
+    apiUrl: 'https://api.example',
+    adapters: phone.launchApp(),
+  });
+  services.start();
+  render(<App services={services} />);
+  await advanceSeconds(1);
+  return services;
+}
+
+/** Kills the rendered app and launches it again. */
+export function restartApp(phone) {
+  screen.unmount();
+  return launchApp(phone);
+}
+
+export async function scanCode(payload) {
+  fireEvent(screen.getByTestId('barcode-camera'), 'scan', payload);
+  await advanceSeconds(1);
+}
+
+export async function pressLabel(label) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceSeconds(0.1);
+}
+
+export async function fillFields(textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  }
+  await advanceSeconds(1);
+}
+
 /** Renders the whole app, signed in, with the platform's own components. It needs fake timers. */
 export async function renderApp(reads) {
   const phone = new FakePhone();
@@ -42,13 +87,12 @@ export async function renderApp(reads) {
     '/devices': { items: [DEVICE], nextCursor: null },
     [`/devices/${DEVICE.serial}`]: DEVICE,
     '/customers': { items: [CUSTOMER], nextCursor: null },
+    '/vehicles': { items: [VEHICLE], nextCursor: null },
     ...reads,
   });
   FakeSocket.install();
-  const adapters = phone.launchApp();
-  await createSessionStore(adapters.secureStorage).getState().saveSession(buildSession('first'));
+  const { secureStorage } = phone.launchApp();
+  await createSessionStore(secureStorage).getState().saveSession(buildSession('first'));
 
-  render(<App apiUrl="https://api.example" adapters={adapters} />);
-  await advanceSeconds(1);
-  return { phone, server };
+  return { phone, server, services: await launchApp(phone) };
 }
