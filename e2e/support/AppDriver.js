@@ -2,6 +2,8 @@ const { expect } = require('@playwright/test');
 
 const { API_URL, PREVIEW_URL } = require('./urls');
 
+const PREFETCHED_PATHS = ['/customers', '/vehicles', '/devices'];
+
 /** Operates the preview as an installer would. Screens beneath the top one are hidden from it. */
 class AppDriver {
   tapCount = 0;
@@ -56,11 +58,17 @@ class AppDriver {
     await this.tapControls('Sign in');
   }
 
+  /** Returns once the lists that the app keeps for offline use have arrived. */
   async signIn(login) {
     await this.openApp();
-    await this.submitCredentials(login);
+    const prefetches = PREFETCHED_PATHS.map((path) =>
+      this.page.waitForEvent(
+        'requestfinished',
+        (request) => new URL(request.url()).pathname === path,
+      ),
+    );
+    await Promise.all([this.submitCredentials(login), ...prefetches]);
     await expect(this.getText(/ready to fit/)).toBeVisible();
-    await this.page.waitForLoadState('networkidle');
     this.tapCount = 0;
   }
 
