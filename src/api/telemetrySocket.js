@@ -5,6 +5,14 @@ const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 const SESSION_ENDED_CLOSE_CODE = 4401;
 
+function disposeSocket(socket) {
+  socket.onmessage = null;
+  socket.onclose = null;
+  // Android ignores `close` during the handshake, and then opens the socket.
+  socket.onopen = () => socket.close();
+  socket.close();
+}
+
 /** Keeps a device's telemetry stream open, reconnecting with backoff, until `close` is called. */
 export function openTelemetrySocket({
   apiUrl,
@@ -18,7 +26,7 @@ export function openTelemetrySocket({
   let timer = null;
   let failureCount = 0;
 
-  function schedule(callback, delayMs) {
+  function restartTimer(callback, delayMs) {
     clearTimeout(timer);
     timer = setTimeout(callback, delayMs);
   }
@@ -26,20 +34,18 @@ export function openTelemetrySocket({
   function close() {
     clearTimeout(timer);
     if (socket) {
-      socket.onmessage = null;
-      socket.onclose = null;
-      socket.close();
+      disposeSocket(socket);
       socket = null;
     }
   }
 
-  function retryLater() {
+  function scheduleReconnect() {
     close();
     onDisconnect();
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
     failureCount += 1;
     // The jitter keeps every phone from returning at once after a server restart.
-    schedule(reconnect, delayMs * (0.5 + Math.random() / 2));
+    restartTimer(reconnect, delayMs * (0.5 + Math.random() / 2));
   }
 
   function reconnect() {
@@ -50,16 +56,16 @@ export function openTelemetrySocket({
     ]);
     socket.onmessage = (event) => {
       failureCount = 0;
-      schedule(retryLater, SILENCE_TIMEOUT_MS);
+      restartTimer(scheduleReconnect, SILENCE_TIMEOUT_MS);
       onSnapshot(JSON.parse(event.data));
     };
     socket.onclose = (event) => {
-      retryLater();
+      scheduleReconnect();
       if (event.code === SESSION_ENDED_CLOSE_CODE) {
         onSessionEnded();
       }
     };
-    schedule(retryLater, CONNECT_TIMEOUT_MS);
+    restartTimer(scheduleReconnect, CONNECT_TIMEOUT_MS);
   }
 
   reconnect();

@@ -52,3 +52,11 @@ test('a closed stream does not reconnect', () => {
 
   expect(FakeSocket.instances).toMatchObject([{ isClosed: true }]);
 });
+
+test('a socket that opens after the stream was closed is closed again', () => {
+  stream.close();
+
+  FakeSocket.getLatest().completeHandshake();
+
+  expect(FakeSocket.getLatest().isClosed).toBe(true);
+});
