@@ -12,6 +12,7 @@ const formatDate = (date) => dayjs(date).format('YYYY-MM-DD');
  *
  * @param {object} props
  * @param {string | null} props.value The initial date; today if null.
+ * @param {{ min: string, max: string }} props.range The first and last selectable dates.
  * @param {(value: string) => void} props.onConfirm
  * @param {() => void} props.onDismiss Called on Android. On iOS the caller's sheet dismisses.
  * @param {(sheet: { children: any, onDone: () => void }) => any} props.renderSheet iOS only.
@@ -22,7 +23,7 @@ export function DatePicker(props) {
 }
 
 // The library's Android component resets the selection whenever a callback prop changes.
-function CalendarDialog({ value, onConfirm, onDismiss }) {
+function CalendarDialog({ value, range: { min, max }, onConfirm, onDismiss }) {
   const handleConfirm = useEffectEvent((date) => onConfirm(formatDate(date)));
   const handleDismiss = useEffectEvent(() => onDismiss());
   const [initialDate] = useState(() => parseDate(value));
@@ -31,6 +32,8 @@ function CalendarDialog({ value, onConfirm, onDismiss }) {
     DateTimePickerAndroid.open({
       mode: 'date',
       value: initialDate,
+      minimumDate: parseDate(min),
+      maximumDate: parseDate(max),
       onValueChange: (_event, date) => handleConfirm(date),
       onDismiss: () => handleDismiss(),
       onError: () => handleDismiss(),
@@ -38,12 +41,12 @@ function CalendarDialog({ value, onConfirm, onDismiss }) {
     return () => {
       DateTimePickerAndroid.dismiss('date');
     };
-  }, [initialDate]);
+  }, [initialDate, min, max]);
 
   return null;
 }
 
-function CalendarSheet({ value, onConfirm, renderSheet, accentColor }) {
+function CalendarSheet({ value, range, onConfirm, renderSheet, accentColor }) {
   const [selectedDate, setSelectedDate] = useState(() => parseDate(value));
 
   return renderSheet({
@@ -53,6 +56,8 @@ function CalendarSheet({ value, onConfirm, renderSheet, accentColor }) {
         mode="date"
         display="inline"
         value={selectedDate}
+        minimumDate={parseDate(range.min)}
+        maximumDate={parseDate(range.max)}
         onValueChange={(_event, date) => setSelectedDate(date)}
         accentColor={accentColor}
         style={styles.calendar}

@@ -10,6 +10,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
+const RANGE = { min: '1980-01-01', max: '2199-12-31' };
+const EXPECTED_LIMITS = { minimumDate: new Date(1980, 0, 1), maximumDate: new Date(2199, 11, 31) };
+
 describe('on Android', () => {
   const getDialog = () => DateTimePickerAndroid.open.mock.lastCall[0];
 
@@ -19,37 +22,43 @@ describe('on Android', () => {
   });
 
   test('opens the dialog at local midnight of the value', () => {
-    render(<DatePicker value="2027-03-31" />);
+    render(<DatePicker range={RANGE} value="2027-03-31" />);
 
     expect(getDialog().value).toEqual(new Date(2027, 2, 31));
   });
 
+  test('limits the selection to the range', () => {
+    render(<DatePicker range={RANGE} value={null} />);
+
+    expect(getDialog()).toMatchObject(EXPECTED_LIMITS);
+  });
+
   test.each([0, 23])('confirms the local date of a selection at hour %i', (hour) => {
     const onConfirm = jest.fn();
-    render(<DatePicker value={null} onConfirm={onConfirm} />);
+    render(<DatePicker range={RANGE} value={null} onConfirm={onConfirm} />);
     getDialog().onValueChange({}, new Date(2027, 2, 31, hour));
 
     expect(onConfirm).toHaveBeenCalledWith('2027-03-31');
   });
 
   test('does not reopen the dialog when a callback changes', () => {
-    render(<DatePicker value={null} onConfirm={jest.fn()} />);
-    screen.rerender(<DatePicker value={null} onConfirm={jest.fn()} />);
+    render(<DatePicker range={RANGE} value={null} onConfirm={jest.fn()} />);
+    screen.rerender(<DatePicker range={RANGE} value={null} onConfirm={jest.fn()} />);
 
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
 
   test('reports a dismissal to the latest callback', () => {
     const onDismiss = jest.fn();
-    render(<DatePicker value={null} onDismiss={jest.fn()} />);
-    screen.rerender(<DatePicker value={null} onDismiss={onDismiss} />);
+    render(<DatePicker range={RANGE} value={null} onDismiss={jest.fn()} />);
+    screen.rerender(<DatePicker range={RANGE} value={null} onDismiss={onDismiss} />);
     getDialog().onDismiss();
 
     expect(onDismiss).toHaveBeenCalledTimes(1);
   });
 
   test('closes the dialog on unmount', () => {
-    render(<DatePicker value={null} />);
+    render(<DatePicker range={RANGE} value={null} />);
     screen.unmount();
 
     expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
@@ -66,7 +75,14 @@ describe('on iOS', () => {
 
   function renderPicker() {
     const onConfirm = jest.fn();
-    render(<DatePicker value="2027-03-31" onConfirm={onConfirm} renderSheet={renderSheet} />);
+    render(
+      <DatePicker
+        range={RANGE}
+        value="2027-03-31"
+        onConfirm={onConfirm}
+        renderSheet={renderSheet}
+      />,
+    );
     return onConfirm;
   }
 
@@ -75,6 +91,12 @@ describe('on iOS', () => {
 
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'ios');
+  });
+
+  test('limits the selection to the range', () => {
+    renderPicker();
+
+    expect(screen.UNSAFE_getByType(DateTimePicker).props).toMatchObject(EXPECTED_LIMITS);
   });
 
   test('confirms only the last selection, on Done', () => {

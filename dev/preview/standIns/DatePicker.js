@@ -1,17 +1,19 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 
-export function DatePicker({ value, onConfirm, onDismiss, renderSheet }) {
+export function DatePicker({ value, range, onConfirm, onDismiss, renderSheet }) {
   const [selectedDate, setSelectedDate] = useState(() => value || dayjs().format('YYYY-MM-DD'));
+  // The input's value is empty while the date is incomplete, and a typed date can be out of range.
+  const isValid = selectedDate >= range.min && selectedDate <= range.max;
 
   return renderSheet({
-    // The input's value is empty while the date is incomplete.
-    onDone: () => (selectedDate ? onConfirm(selectedDate) : onDismiss()),
+    onDone: () => (isValid ? onConfirm(selectedDate) : onDismiss()),
     children: (
       <input
         type="date"
         aria-label="Date"
-        max="9999-12-31"
+        min={range.min}
+        max={range.max}
         value={selectedDate}
         onChange={(event) => setSelectedDate(event.target.value)}
         style={INPUT_STYLE}
