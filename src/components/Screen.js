@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS, SPACING } from '../constants/theme';
+import { FooterHeightContext } from '../context/footerHeight';
 import { useIsOnline } from '../context/services';
 import { useColors } from '../hooks/useColors';
 import { ConnectivityBanner } from './ConnectivityBanner';
@@ -30,6 +32,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
@@ -38,10 +41,13 @@ export function Screen({
         {headerContent && <View style={styles.headerContent}>{headerContent}</View>}
       </View>
       {banner || (!isOnline && <ConnectivityBanner />)}
-      <View style={styles.fill}>{children}</View>
+      <FooterHeightContext value={footerHeight}>
+        <View style={styles.fill}>{children}</View>
+      </FooterHeightContext>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
             style={[
               styles.footer,
               {

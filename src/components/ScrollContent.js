@@ -1,18 +1,21 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants/theme';
+import { FooterHeightContext } from '../context/footerHeight';
 import { PullToRefresh } from './PullToRefresh';
 
-// Room for the footer, which rides on the keyboard, and for a field's error text.
-const FOCUSED_FIELD_CLEARANCE = 132;
+// Keeps the focused field's error text visible below it.
+const FIELD_MESSAGE_CLEARANCE = 56;
 
 export function ScrollContent({ onRefresh, children }) {
   const insets = useSafeAreaInsets();
+  const footerHeight = useContext(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      bottomOffset={footerHeight + FIELD_MESSAGE_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -37,13 +38,15 @@ export function showSavedToast(record, subject) {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, but an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <View style={styles.host}>
       <Toast
         config={RENDERERS}
         position="bottom"
-        bottomOffset={insets.bottom + FOOTER_CLEARANCE}
-        keyboardOffset={FOOTER_CLEARANCE}
+        avoidKeyboard={false}
+        bottomOffset={Math.max(keyboardHeight, insets.bottom) + FOOTER_CLEARANCE}
       />
     </View>
   );
