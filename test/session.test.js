@@ -44,6 +44,49 @@ describe('when the session expires with work queued', () => {
   });
 });
 
+test('a 401 that arrives before the response to a password change keeps the session', async () => {
+  app.server.latencyMs = 2000;
+  app.workspace.changePassword({ newPassword: 'a new password' });
+  await app.advanceSeconds(1);
+  app.server.latencyMs = 0;
+
+  await app.queue.submit(buildCustomerCreate('dairy'));
+  await app.advanceSeconds(5);
+
+  expect(app.server.appliedWrites).toMatchObject([{ id: 'dairy', token: 'new-token' }]);
+});
+
+describe('a corrupt stored value', () => {
+  // The query persister logs a failed restore.
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+  });
+
+  test.each([
+    'readCache.dealer.first',
+    'liveSignals.dealer.first',
+    'drafts.dealer.first',
+    'serverClock',
+  ])('under %s does not block start-up', async (key) => {
+    app.phone.storedItems.set(key, '{"truncated');
+
+    await app.restartApp();
+
+    expect(app.workspace).not.toBeNull();
+  });
+
+  test('in the read cache is replaced by later responses', async () => {
+    app.phone.storedItems.set('readCache.dealer.first', '{"truncated');
+    await app.restartApp();
+
+    app.workspace.queryClient.setQueryData(['summary'], 'Lakeside Logistics');
+    await app.advanceSeconds(5);
+
+    expect(app.phone.storedItems.get('readCache.dealer.first')).toContain('Lakeside');
+  });
+});
+
 describe('signing out', () => {
   async function signOut() {
     await app.services.signOut();

@@ -1,6 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 
+// A new probe cancels the running one, which needs 15 s to time out.
+const MIN_PROBE_INTERVAL_MS = 20_000;
+
 export function createNetwork(apiUrl) {
+  let lastProbeTime = -Infinity;
+
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/healthz`,
     reachabilityMethod: 'GET',
@@ -9,7 +14,16 @@ export function createNetwork(apiUrl) {
     // Android's own result describes the public internet, not the API.
     useNativeReachability: false,
   });
-  return { subscribe };
+
+  /** Probes the API now, instead of at the library's next interval, up to a minute later. */
+  function probeReachability() {
+    if (performance.now() - lastProbeTime >= MIN_PROBE_INTERVAL_MS) {
+      lastProbeTime = performance.now();
+      NetInfo.refresh();
+    }
+  }
+
+  return { subscribe, probeReachability };
 }
 
 /**

@@ -5,6 +5,7 @@ import { createNetwork } from './network';
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 const API_URL = 'https://api.example';
@@ -57,4 +58,13 @@ test('calls the listener only when the state changes', () => {
   ]);
 
   expect(states.map(({ type }) => type)).toEqual(['wifi', 'cellular']);
+});
+
+test('does not restart a probe that may still be running', () => {
+  const network = createNetwork(API_URL);
+
+  network.probeReachability();
+  network.probeReachability();
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

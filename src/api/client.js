@@ -12,8 +12,9 @@ const REQUEST_TIMEOUT_MS = 15_000;
  * @param {() => string | null} [options.getToken]
  * @param {(token: string) => void} [options.onTokenRejected]
  * @param {(time: string) => void} [options.onServerTime]
+ * @param {() => void} [options.onNoResponse] Called after a network error or a timeout.
  */
-export function createClient({ apiUrl, getToken, onTokenRejected, onServerTime }) {
+export function createClient({ apiUrl, getToken, onTokenRejected, onServerTime, onNoResponse }) {
   const client = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
 
   client.interceptors.request.use((request) => {
@@ -36,7 +37,9 @@ export function createClient({ apiUrl, getToken, onTokenRejected, onServerTime }
       return response.data;
     },
     ({ response, config }) => {
-      if (response?.status === 401 && config.token) {
+      if (!response) {
+        onNoResponse?.();
+      } else if (response.status === 401 && config.token) {
         onTokenRejected?.(config.token);
       }
       throw toAppError(response);
@@ -45,7 +48,7 @@ export function createClient({ apiUrl, getToken, onTokenRejected, onServerTime }
   return client;
 }
 
-// The axios error is left behind, since it holds the token and the request's body.
+// The axios error is discarded, since it holds the token and the request's body.
 function toAppError(response) {
   if (!response) {
     return new AppError('offline');

@@ -1,6 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 
 // Android's AsyncStorage holds 6 MB, and about 2 MB per key. A character takes up to 3 bytes, so
 // this leaves the pending actions at least 4 MB.
@@ -47,23 +50,26 @@ export function createReadCache(storage, key) {
       setItem: (name, value) => isOpen && storage.setItem(name, value),
     },
   });
+  const persistOptions = {
+    queryClient,
+    persister,
+    maxAge: Infinity,
+    buster: CACHE_VERSION,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.gcTime === Infinity,
+    },
+  };
 
   return {
     queryClient,
 
+    /** Rejects if the stored cache is corrupt. Later responses are stored in either case. */
     async restore() {
-      const [stopPersisting, restored] = persistQueryClient({
-        queryClient,
-        persister,
-        maxAge: Infinity,
-        buster: CACHE_VERSION,
-        dehydrateOptions: {
-          shouldDehydrateQuery: (query) =>
-            query.state.data !== undefined && query.gcTime === Infinity,
-        },
-      });
-      unsubscribe = stopPersisting;
-      await restored;
+      try {
+        await persistQueryClientRestore(persistOptions);
+      } finally {
+        unsubscribe = persistQueryClientSubscribe(persistOptions);
+      }
     },
 
     async clear() {

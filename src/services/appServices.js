@@ -21,7 +21,7 @@ export function createAppServices({ apiUrl, adapters }) {
   const services = { apiUrl, adapters, reportError, sessionStore, networkStore, serverClockStore };
   let lastSwitch = Promise.resolve();
 
-  // Switches take turns, so that two workspaces never write to storage at once.
+  // Switches run in sequence, so that two workspaces never write to storage at once.
   function switchWorkspace() {
     lastSwitch = lastSwitch.then(async () => {
       const previous = workspaceStore.getState().workspace;
@@ -62,7 +62,7 @@ export function createAppServices({ apiUrl, adapters }) {
           serverClockStore,
           createStoredValue(adapters.storage, 'serverClock'),
           reportError,
-        ).catch(reportError),
+        ),
       ]);
       sessionStore.subscribe(({ session }, previous) => {
         if (getOwnerKey(session) !== getOwnerKey(previous.session)) {

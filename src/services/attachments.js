@@ -46,7 +46,11 @@ export function createAttachments({ apiUrl, getToken, ownerKey, files }) {
     /** Returns a URI on the phone for a document or a photo, downloading it once if need be. */
     async getLocalUri({ id, mime, filePath, localFile }) {
       if (localFile) {
-        return files.getStoredUri(localFile.name);
+        const uri = await files.getStoredUri(localFile.name);
+        if (!uri) {
+          throw new AppError('file_unreadable');
+        }
+        return uri;
       }
       const fileName = `${id}.${EXTENSIONS[mime]}`;
       return (await files.getDownloadedUri(fileName)) ?? downloadFile(filePath, fileName);

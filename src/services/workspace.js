@@ -1,7 +1,3 @@
-import { createStore } from 'zustand';
-
-import { createApi } from '../api';
-import { createClient } from '../api/client';
 import { cacheSyncedRecord } from '../queries/cachedRecords';
 import { createReadCache } from '../queries/readCache';
 import { createDraftsStore } from '../stores/drafts';
@@ -11,35 +7,19 @@ import { createStoredValue, persistStore } from '../stores/storedValue';
 import { createQueue } from '../sync/queue';
 import { sendAction } from '../sync/sendAction';
 import { createAttachments } from './attachments';
+import { createAuthenticatedApi } from './authenticatedApi';
 
 /**
  * Creates everything that belongs to one signed-in installer. It holds only that installer's token
  * and storage keys, so it can never show or send another's work.
  */
 export function createWorkspace(services, session) {
-  const { apiUrl, adapters, reportError, sessionStore, networkStore, serverClockStore } = services;
+  const { apiUrl, adapters, reportError, networkStore } = services;
   const ownerKey = getOwnerKey(session);
   const createOwnValue = (name) => createStoredValue(adapters.storage, `${name}.${ownerKey}`);
 
-  const profileStore = createStore(() => session);
-  const getToken = () => profileStore.getState().token;
-  const isCurrentToken = (token) => sessionStore.getState().session?.token === token;
-  const api = createApi(
-    createClient({
-      apiUrl,
-      getToken,
-      onServerTime: serverClockStore.getState().observeServerTime,
-      onTokenRejected(token) {
-        if (isCurrentToken(token)) {
-          sessionStore
-            .getState()
-            .clearSession({ expiredEmail: session.installer.email })
-            .catch(reportError);
-        }
-      },
-    }),
-  );
-
+  const authenticatedApi = createAuthenticatedApi(services, session);
+  const { api, getToken } = authenticatedApi;
   const readCache = createReadCache(adapters.storage, `readCache.${ownerKey}`);
   const { queryClient } = readCache;
   const liveSignalsStore = createLiveSignalsStore();
@@ -63,24 +43,14 @@ export function createWorkspace(services, session) {
   }
 
   return {
-    api,
-    getToken,
+    ...authenticatedApi,
     queryClient,
     queue,
     attachments,
-    profileStore,
     liveSignalsStore,
     draftsStore,
 
-    /** Takes a newer profile or token for this installer, unless they have signed out meanwhile. */
-    async updateSession(changes) {
-      if (isCurrentToken(getToken())) {
-        profileStore.setState(changes);
-        await sessionStore.getState().saveSession(profileStore.getState());
-      }
-    },
-
-    /** Rejects if unsent work can't be read, rather than start without it and overwrite it. */
+    /** Rejects if the pending actions can't be read, so that they are never overwritten. */
     async open() {
       subscriptions = await Promise.all([
         persistStore(draftsStore, createOwnValue('drafts'), reportError),

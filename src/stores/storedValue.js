@@ -31,11 +31,12 @@ export function createStoredValue(storage, key) {
 }
 
 /**
- * Loads a zustand store from a stored value, and writes each later change back.
+ * Loads a zustand store from a stored value, and writes each later change back. If the value can't
+ * be read, the store keeps its initial state.
  *
  * @returns {Promise<() => void>} Stops the writes.
  */
-export async function persistStore(store, storedValue, onWriteError) {
-  store.setState((await storedValue.read()) ?? {});
-  return store.subscribe((state) => storedValue.write(state).catch(onWriteError));
+export async function persistStore(store, storedValue, reportError) {
+  await storedValue.read().then((state) => store.setState(state ?? {}), reportError);
+  return store.subscribe((state) => storedValue.write(state).catch(reportError));
 }

@@ -12,14 +12,14 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { requireText, validateNewPassword } from '../../utils/validation';
 
 export function ChangePasswordScreen({ navigation }) {
-  const { api, updateSession } = useWorkspace();
+  const { changePassword, updateSession } = useWorkspace();
   const { requiresCurrentPassword } = useProfile();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
-  async function changePassword(values) {
+  async function savePassword(values) {
     try {
-      await updateSession(await api.changePassword(values));
+      await changePassword(values);
     } catch (error) {
       if (error.details?.field !== 'currentPassword') {
         throw error;
@@ -38,7 +38,7 @@ export function ChangePasswordScreen({ navigation }) {
     <Screen
       title="Change password"
       footer={
-        <Button label="Save password" needsConnection onPress={form.handleSubmit(changePassword)} />
+        <Button label="Save password" needsConnection onPress={form.handleSubmit(savePassword)} />
       }
     >
       <ScrollContent>
