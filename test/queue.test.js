@@ -181,6 +181,26 @@ describe('files', () => {
     expect(app.phone.storedFiles.size).toBe(0);
   });
 
+  test('a slow upload does not delay the next vehicle', async () => {
+    await app.queue.submit(buildCustomerCreate('dairy'));
+    await app.queue.submit(buildVehicleCreate('tanker', 'dairy'));
+    app.server.latencyMs = 240_000;
+    await app.queue.enqueue(buildDocumentCreate('permit', 'tanker', await app.importPdf()));
+    await app.advanceSeconds(1);
+    app.server.latencyMs = 0;
+
+    await app.queue.enqueue(buildVehicleCreate('bus', 'dairy'));
+    await app.advanceSeconds(1);
+
+    expect(app.actions).toMatchObject([{ recordId: 'permit' }]);
+  });
+
+  test('opening a file that is gone fails visibly', async () => {
+    await expect(
+      app.workspace.attachments.getLocalUri({ localFile: { name: 'gone.pdf' } }),
+    ).rejects.toMatchObject({ code: 'file_unreadable' });
+  });
+
   test('an action whose file is gone fails visibly', async () => {
     await app.queue.enqueue(buildDocumentCreate('permit', 'tanker'));
     await app.advanceSeconds(0);

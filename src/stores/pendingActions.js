@@ -20,14 +20,19 @@ export function createPendingActionsStore(storedActions) {
   return createStore((set, get) => ({
     /** @type {PendingAction[]} */
     actions: [],
-    /** @type {{ actionId: string, progress: number } | null} */
-    sending: null,
+    /** The sent fraction of each request in flight. */
+    progressByActionId: {},
+
+    /** An undefined `progress` means that the action's request has ended. */
+    setProgress(actionId, progress) {
+      set({ progressByActionId: { ...get().progressByActionId, [actionId]: progress } });
+    },
 
     async restoreActions() {
       set({ actions: (await storedActions.read()) ?? [] });
     },
 
-    /** Updates take turns, so that `getNextActions` always starts from the stored list. */
+    /** Updates run in sequence, so that `getNextActions` always starts from the stored list. */
     updateActions(getNextActions) {
       const write = lastWrite.then(async () => {
         const actions = getNextActions(get().actions);

@@ -11,10 +11,11 @@ function needsRecordOf(action, earlier) {
 }
 
 /** Returns the earlier actions that must succeed before this one is sent. */
-export function getPrerequisites(actions, action) {
+function getPrerequisites(actions, action) {
+  const changedIds = [action.recordId, action.payload.replacesDocumentId];
   return actions
     .slice(0, actions.indexOf(action))
-    .filter((earlier) => earlier.recordId === action.recordId || needsRecordOf(action, earlier));
+    .filter((earlier) => changedIds.includes(earlier.recordId) || needsRecordOf(action, earlier));
 }
 
 export function isSendable(actions, action) {
@@ -63,8 +64,8 @@ export function repointActions(actions, duplicate, existingId) {
 }
 
 /**
- * Appends an action. If it changes a record whose earlier action the server refused, it takes that
- * action's place: queued behind it, it would wait for ever.
+ * Appends an action. If it changes a record whose earlier action the server refused, it replaces that
+ * action, which would otherwise block it indefinitely.
  */
 export function appendAction(actions, action) {
   const changedId = action.payload.replacesDocumentId ?? action.recordId;
@@ -79,7 +80,7 @@ export function appendAction(actions, action) {
   return [...others, ...supersedeActions(related, action), ...dependents];
 }
 
-/** Returns what stands in for one record's actions, of which the first was refused. */
+/** Returns the replacement for one record's actions, of which the first was refused. */
 function supersedeActions(related, action) {
   const [refused] = related;
   if (action.type.startsWith('update')) {

@@ -31,6 +31,13 @@ test("a failed edit of a vehicle does not block the vehicle's documents", () => 
   expect(isSendable([{ ...vehicleEdit, failure: REFUSAL }, permit], permit)).toBe(true);
 });
 
+test('a replacement waits for an edit of the document that it deletes', () => {
+  const edit = { type: 'updateDocument', recordId: 'old', payload: {} };
+  const replacement = { ...permit, payload: { replacesDocumentId: 'old' } };
+
+  expect(isSendable([edit, replacement], replacement)).toBe(false);
+});
+
 test('an edit has no dependents to discard', () => {
   expect(getDependents([vehicleEdit, permit], vehicleEdit)).toEqual([]);
 });

@@ -41,14 +41,22 @@ export function createQueue({ storedActions, networkStore, send, onSynced, repor
     );
   }
 
-  async function waitForFirstOutcome(input, id) {
+  /** Removes an action, and those that need its record. */
+  function discard(discarded) {
+    return updateActions((actions) => {
+      const dependents = getDependents(actions, discarded);
+      return actions.filter((action) => action.id !== discarded.id && !dependents.includes(action));
+    });
+  }
+
+  async function waitForFirstOutcome(id, storeActions) {
     let timer;
     const outcome = new Promise((resolve) => {
       outcomeListeners.set(id, resolve);
       timer = setTimeout(() => resolve({}), SUBMIT_TIMEOUT_MS);
     });
     try {
-      await enqueue({ ...input, id });
+      await storeActions();
       return canSendNow(id) ? await outcome : {};
     } finally {
       clearTimeout(timer);
@@ -59,14 +67,19 @@ export function createQueue({ storedActions, networkStore, send, onSynced, repor
   /**
    * Stores a form's action and waits briefly for the server.
    *
+   * @param {object} [options]
+   * @param {object[]} [options.dependents] Actions on the new record, stored in the same write.
+   * @param {() => void} [options.onStored] Called once the actions would survive a restart.
    * @returns {Promise<object | null>} The server's record, or null if the action is still queued.
    *   If the server refuses it, it leaves the queue and this rejects, for the form to show why.
    */
-  async function submit(input) {
-    const id = generateId();
-    const { record = null, error } = await waitForFirstOutcome(input, id);
+  async function submit(input, { dependents = [], onStored } = {}) {
+    const action = { ...input, id: generateId() };
+    const { record = null, error } = await waitForFirstOutcome(action.id, () =>
+      enqueue(action, ...dependents).then(onStored),
+    );
     if (error && !error.isRetryable && error.status !== 401) {
-      await updateActions((actions) => actions.filter((action) => action.id !== id));
+      await discard(action);
       throw error;
     }
     return record;
@@ -76,6 +89,7 @@ export function createQueue({ storedActions, networkStore, send, onSynced, repor
     store,
     enqueue,
     submit,
+    discard,
     stop: sender.stop,
 
     async start() {
@@ -89,15 +103,6 @@ export function createQueue({ storedActions, networkStore, send, onSynced, repor
           action.id === id ? { ...action, attempts: 0, failure: null } : action,
         ),
       ),
-
-    /** Removes an action, and those that need its record. */
-    discard: (discarded) =>
-      updateActions((actions) => {
-        const dependents = getDependents(actions, discarded);
-        return actions.filter(
-          (action) => action.id !== discarded.id && !dependents.includes(action),
-        );
-      }),
 
     /** Resolves a duplicate customer or vehicle in favour of the one on the server. */
     adoptExistingRecord(duplicate) {

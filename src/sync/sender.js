@@ -6,7 +6,8 @@ const FIRST_RETRY_DELAY_MS = 2000;
 const BACKOFF_FACTOR = 3;
 
 /**
- * Sends pending actions one at a time, oldest first, whenever the phone is online.
+ * Sends pending actions, oldest first, whenever the phone is online. At most one upload and one
+ * other request are in flight, so that a slow upload does not delay the next vehicle.
  *
  * @param {object} options
  * @param {(action, onProgress) => Promise<object>} options.send
@@ -16,25 +17,31 @@ const BACKOFF_FACTOR = 3;
  */
 export function createSender({ store, networkStore, send, onSynced, onAttempted, reportError }) {
   const backoffTimers = new Map();
+  const inFlightActions = new Set();
   let subscriptions = [];
   let isStarted = false;
-  let isSending = false;
 
-  async function sendDueActions() {
-    if (isSending) {
-      return;
-    }
-    isSending = true;
+  function sendDueActions() {
     for (let action = findDueAction(); action; action = findDueAction()) {
-      try {
-        onAttempted(action, await attemptAction(action));
-      } catch (error) {
-        // The outcome could not be stored. The action stays, and sending it again is harmless.
-        reportError(error);
-        startBackoff(action, FIRST_RETRY_DELAY_MS * BACKOFF_FACTOR ** 2);
-      }
+      processAction(action);
     }
-    isSending = false;
+  }
+
+  async function processAction(action) {
+    inFlightActions.add(action);
+    try {
+      onAttempted(action, await attemptAction(action));
+    } catch (error) {
+      // The outcome could not be stored. The action stays, and sending it again is harmless.
+      reportError(error);
+      startBackoff(action, FIRST_RETRY_DELAY_MS * BACKOFF_FACTOR ** 2);
+    }
+    inFlightActions.delete(action);
+    sendDueActions();
+  }
+
+  function hasFreeSlot(action) {
+    return [...inFlightActions].every((other) => Boolean(other.file) !== Boolean(action.file));
   }
 
   function findDueAction() {
@@ -42,19 +49,21 @@ export function createSender({ store, networkStore, send, onSynced, onAttempted,
     const canSend = isStarted && networkStore.getState().isOnline;
     return (
       canSend &&
-      actions.find((action) => !backoffTimers.has(action.id) && isSendable(actions, action))
+      actions.find(
+        (action) =>
+          hasFreeSlot(action) && !backoffTimers.has(action.id) && isSendable(actions, action),
+      )
     );
   }
 
   async function attemptAction(action) {
-    const showProgress = (progress) =>
-      store.setState({ sending: { actionId: action.id, progress } });
-    showProgress(0);
-    const outcome = await send(action, showProgress).then(
+    const setProgress = (progress) => store.getState().setProgress(action.id, progress);
+    setProgress(0);
+    const outcome = await send(action, setProgress).then(
       (record) => ({ record }),
       (error) => ({ error: toAppError(error) }),
     );
-    store.setState({ sending: null });
+    setProgress(undefined);
 
     // After a sign-out, a new store may already own the stored list.
     if (isStarted) {

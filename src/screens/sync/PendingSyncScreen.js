@@ -66,9 +66,7 @@ function WaitingActions({ title, actions }) {
 
 function WaitingAction({ action }) {
   const { id, display, file, createdAt, attempts } = action;
-  const progress = useStore(useWorkspace().queue.store, ({ sending }) =>
-    sending?.actionId === id ? sending.progress : null,
-  );
+  const progress = useStore(useWorkspace().queue.store, (state) => state.progressByActionId[id]);
   const { icon, title } = describeAction(action);
   const sendingLabel = file ? `${Math.round(progress * 100)}% sent` : 'Sending';
 
@@ -82,7 +80,7 @@ function WaitingAction({ action }) {
         attempts > 0 && `tried ${formatCount(attempts, 'time')}`,
       )}
       badge={
-        progress === null ? (
+        progress === undefined ? (
           <Badge icon={Clock} label="Waiting" />
         ) : (
           <Badge tone="info" icon={CloudUpload} label={sendingLabel} />
