@@ -36,6 +36,17 @@ test('a move ends one mapping, starts another and opens Device Live', async ({ a
   ]);
 });
 
+test('a move to a new vehicle goes through Add Vehicle', async ({ app }) => {
+  await app.tapControls('Pick a vehicle', 'Add a vehicle', 'Lakeside Logistics');
+  await app.fillVehicle('KA09ZZ4410');
+
+  await app.tapControls('Next: documents', 'Save');
+
+  await expect
+    .poll(() => fetchDevice(fitted))
+    .toMatchObject({ mapping: { vehicle: { registration: 'KA09ZZ4410' } } });
+});
+
 test('a move to a vehicle with a device asks first, naming that device', async ({ app, page }) => {
   await app.tapControls('Pick a vehicle', 'KA05MN7781', 'Confirm move');
   await expect(page.getByRole('alertdialog')).toContainText(neighbour.serial);

@@ -1,7 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { advanceSeconds, CUSTOMER, DEVICE, pressText, renderApp } from './support/renderApp';
+import {
+  advanceSeconds,
+  CUSTOMER,
+  DEVICE,
+  fillFields,
+  pressLabel,
+  pressText,
+  renderApp,
+  restartApp,
+  scanCode,
+  VEHICLE,
+} from './support/renderApp';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -9,10 +20,11 @@ beforeEach(() => {
 
 async function fillNewCustomer() {
   await pressText('Accounts', 'New customer');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Hilltop Dairy');
-  fireEvent.changeText(screen.getByLabelText('Mobile'), '90000 00104');
-  fireEvent.changeText(screen.getByLabelText('E-mail'), 'fleet@hilltop.example');
-  await advanceSeconds(1);
+  await fillFields({
+    Name: 'Hilltop Dairy',
+    Mobile: '90000 00104',
+    'E-mail': 'fleet@hilltop.example',
+  });
 }
 
 describe("Android's back button", () => {
@@ -36,13 +48,22 @@ describe("Android's back button", () => {
 
   test('steps back through Add Vehicle', async () => {
     await pressText('Add Vehicle', CUSTOMER.name);
-    fireEvent(screen.getByTestId('barcode-camera'), 'scan', DEVICE.serial);
-    await advanceSeconds(1);
+    await scanCode(DEVICE.serial);
     expect(screen.getByText('Step 3 of 4')).toBeOnTheScreen();
 
     await pressBack();
 
     expect(screen.getByText('Step 2 of 4')).toBeOnTheScreen();
+  });
+
+  test('closes the VIN scanner before it steps back', async () => {
+    await pressText('Add Vehicle', CUSTOMER.name);
+    await scanCode(DEVICE.serial);
+    await pressLabel('Scan the VIN');
+
+    await pressBack();
+
+    expect(screen.getByText('Step 3 of 4')).toBeOnTheScreen();
   });
 
   test('asks before it discards typed text', async () => {
@@ -52,6 +73,31 @@ describe("Android's back button", () => {
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
+});
+
+test('a dealer without devices sees the empty state', async () => {
+  await renderApp({ '/devices': { items: [], nextCursor: null } });
+
+  await pressText('Devices');
+
+  expect(await screen.findByText('No devices yet — scan one')).toBeOnTheScreen();
+});
+
+test('a sheet hides the screen beneath it from screen readers', async () => {
+  await renderApp();
+
+  await pressLabel('User menu');
+
+  expect(screen.queryByText('Add Vehicle')).toBeNull();
+});
+
+test('a reminder that launches the app opens its vehicle', async () => {
+  const { phone } = await renderApp({ '/vehicles/vehicle': { ...VEHICLE, documents: [] } });
+  phone.launchReminder = { vehicleId: VEHICLE.id };
+
+  await restartApp(phone);
+
+  expect(await screen.findByText(VEHICLE.registration)).toBeOnTheScreen();
 });
 
 test('a form says so and stays open when the queue cannot be written', async () => {

@@ -1,20 +1,23 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { useMaxOverlayHeight } from '../hooks/useMaxOverlayHeight';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { Overlay } from './Overlay';
 
 export function ConfirmDialog({ title, message, confirmLabel, cancelLabel = 'Cancel', onAnswer }) {
   const colors = useColors();
+  const maxHeight = useMaxOverlayHeight();
   return (
-    <Portal>
+    <Overlay>
       <Dialog
         visible
         onDismiss={() => onAnswer(false)}
-        style={[styles.dialog, { backgroundColor: colors.card }]}
+        style={[styles.dialog, { maxHeight, backgroundColor: colors.card }]}
       >
         <ScrollView role="alertdialog" bounces={false} contentContainerStyle={styles.content}>
           <AppText variant="title" role="heading">
@@ -32,12 +35,12 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel = 'Can
           />
         </ScrollView>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', marginHorizontal: SPACING.lg, borderRadius: RADIUS.tile },
+  dialog: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.tile },
   content: { gap: SPACING.sm, paddingHorizontal: 20, paddingBottom: 20 },
   message: { marginBottom: SPACING.md },
 });

@@ -1,19 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../hooks/useColors';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { RefreshCw, TriangleAlert } from './icons';
+import { ScrollContent } from './ScrollContent';
 
-export function CrashScreen({ onRetry }) {
+export function CrashScreen({ onRetry, onSignOut }) {
   const colors = useColors();
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      <EmptyState
-        icon={TriangleAlert}
-        title="Something went wrong"
-        message="Work that is waiting to sync is still on this phone."
-        action={{ label: 'Try again', icon: RefreshCw, onPress: onRetry }}
-      />
+      <StatusBar style="auto" />
+      <ScrollContent>
+        <EmptyState
+          icon={TriangleAlert}
+          title="Something went wrong"
+          message="Work that is waiting to sync is still on this phone."
+          action={{ label: 'Try again', icon: RefreshCw, onPress: onRetry }}
+        />
+        {onSignOut && <Button label="Sign out" variant="link" onPress={onSignOut} />}
+      </ScrollContent>
     </View>
   );
 }

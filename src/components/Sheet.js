@@ -1,40 +1,37 @@
-import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { useIsFocused } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native-paper';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { useMaxOverlayHeight } from '../hooks/useMaxOverlayHeight';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 
 const SLIDE_DURATION_MS = 180;
 
-/** A bottom sheet, open for as long as it is mounted. */
+/** A bottom sheet, open for as long as it is mounted and its screen has focus. */
 export function Sheet({ title, onClose, footer, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const maxHeight = useMaxOverlayHeight();
+  const isFocused = useIsFocused();
 
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
-
+  if (!isFocused) {
+    return null;
+  }
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.wrapper}
-        contentContainerStyle={styles.container}
-      >
+    <Overlay>
+      <Modal visible onDismiss={onClose} overlayAccessibilityLabel="Dismiss" style={styles.wrapper}>
         <Animated.View
           role="dialog"
           entering={SlideInDown.duration(SLIDE_DURATION_MS)}
           style={[
             styles.sheet,
-            { backgroundColor: colors.card, paddingBottom: insets.bottom + SPACING.md },
+            { maxHeight, backgroundColor: colors.card, paddingBottom: insets.bottom + SPACING.md },
           ]}
         >
           <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -50,15 +47,13 @@ export function Sheet({ title, onClose, footer, children }) {
           </View>
         </Animated.View>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: { maxHeight: '94%' },
   sheet: {
-    flexShrink: 1,
     paddingTop: SPACING.sm,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

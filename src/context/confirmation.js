@@ -1,5 +1,4 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../components/ConfirmDialog';
 
@@ -16,10 +15,10 @@ export function useConfirm() {
 export function ConfirmationProvider({ children }) {
   const [request, setRequest] = useState(null);
 
-  const confirm = useCallback((question) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setRequest({ question, resolve }));
-  }, []);
+  const confirm = useCallback(
+    (question) => new Promise((resolve) => setRequest({ question, resolve })),
+    [],
+  );
 
   function handleAnswer(isConfirmed) {
     setRequest(null);

@@ -1,12 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Sends Android's back button to `onBack` instead of the navigator, while `isEnabled`. */
+/** Sends Android's back button to `onBack`, while `isEnabled` and the screen has focus. */
 export function useHardwareBack(onBack, isEnabled = true) {
   const handleBack = useEffectEvent(onBack);
+  const isActive = useIsFocused() && isEnabled;
 
   useEffect(() => {
-    if (!isEnabled) {
+    if (!isActive) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -14,5 +16,5 @@ export function useHardwareBack(onBack, isEnabled = true) {
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isActive]);
 }

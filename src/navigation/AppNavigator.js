@@ -1,24 +1,25 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { CrashScreen } from '../components/CrashScreen';
+import { OverlayHost } from '../components/Overlay';
 import { ConfirmationProvider } from '../context/confirmation';
 import { useServices } from '../context/services';
 import { WorkspaceContext } from '../context/workspace';
 import { useColors } from '../hooks/useColors';
 import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
+import { bindActionsToSource } from './stackActions';
 
 const Stack = createNativeStackNavigator();
 
 export function AppNavigator() {
-  const { workspaceStore, reopenWorkspace } = useServices();
+  const { workspaceStore, reopenWorkspace, signOut } = useServices();
   const { workspace, openError } = useStore(workspaceStore);
 
   if (openError) {
-    return <CrashScreen onRetry={reopenWorkspace} />;
+    return <CrashScreen onRetry={reopenWorkspace} onSignOut={signOut} />;
   }
   if (!workspace) {
     return <ScreenStack screens={SIGNED_OUT_SCREENS} />;
@@ -26,12 +27,12 @@ export function AppNavigator() {
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={workspace.queryClient}>
-        {/* Sheets render at their host, so this one gives them the workspace. */}
-        <Portal.Host>
+        {/* Overlays read their context from the host, so it is inside the providers. */}
+        <OverlayHost>
           <ConfirmationProvider>
             <ScreenStack screens={SIGNED_IN_SCREENS} />
           </ConfirmationProvider>
-        </Portal.Host>
+        </OverlayHost>
       </QueryClientProvider>
     </WorkspaceContext>
   );
@@ -43,7 +44,7 @@ function ScreenStack({ screens }) {
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator UNSTABLE_router={bindActionsToSource} screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} initialParams={{}} />
         ))}

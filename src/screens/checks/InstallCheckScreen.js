@@ -10,7 +10,8 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useWorkspace } from '../../context/workspace';
-import { getInstallCheckQueryKey } from '../../queries/cachedRecords';
+import { replaceRoutes } from '../../navigation/stackActions';
+import { getInstallCheckQueryKey } from '../../queries/queryKeys';
 import { CheckSummary } from './CheckSummary';
 import { InstallPhotos } from './InstallPhotos';
 import { useCertificate } from './useCertificate';
@@ -59,11 +60,11 @@ function PassedCheck({ check, summary, isNew, navigation }) {
   const { customerId, customerName, make, model, vehicleType } = check.facts;
 
   function addAnotherVehicle() {
-    navigation.popToTop();
-    navigation.navigate('AddVehicle', {
+    const params = {
       customer: { id: customerId, name: customerName },
       template: { make, model, type: vehicleType },
-    });
+    };
+    replaceRoutes(navigation, 1, { name: 'AddVehicle', params });
   }
 
   return (

@@ -9,6 +9,7 @@ import { SearchField } from '../../components/SearchField';
 import { showErrorToast } from '../../components/toasts';
 import { useRecordList } from '../../hooks/useRecords';
 import { useSearchText } from '../../hooks/useSearchText';
+import { replaceRoutes } from '../../navigation/stackActions';
 import { VEHICLES } from '../../queries/resources';
 
 export function VehiclePickerScreen({ navigation, route }) {
@@ -30,8 +31,7 @@ export function VehiclePickerScreen({ navigation, route }) {
 
   function addVehicle() {
     // The wizard makes the move itself, so Change Vehicle closes with this screen.
-    navigation.pop(2);
-    navigation.navigate('AddVehicle', { device });
+    replaceRoutes(navigation, -2, { name: 'AddVehicle', params: { device } });
   }
 
   return (
