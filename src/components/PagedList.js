@@ -1,4 +1,4 @@
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS, SPACING } from '../constants/theme';
@@ -26,7 +26,7 @@ export function PagedList({
   header,
 }) {
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
+  const isOutdated = useIsOnline() && Boolean(list.error && list.items);
   const stateWithoutItems = search ? <NoMatchState search={search} /> : emptyState;
 
   return (
@@ -44,16 +44,19 @@ export function PagedList({
       onEndReached={list.hasMore ? list.loadMore : undefined}
       refreshControl={<PullToRefresh onRefresh={list.refetch} />}
       ListHeaderComponent={
-        isOnline && list.error && list.items ? (
-          <Notice
-            tone="warning"
-            title="This list may be out of date"
-            message={describeError(list.error)}
-            action={{ label: 'Try again', onPress: list.refetch }}
-          />
-        ) : (
-          header
-        )
+        isOutdated || header ? (
+          <View style={styles.header}>
+            {isOutdated && (
+              <Notice
+                tone="warning"
+                title="This list may be out of date"
+                message={describeError(list.error)}
+                action={{ label: 'Try again', onPress: list.refetch }}
+              />
+            )}
+            {header}
+          </View>
+        ) : null
       }
       ListEmptyComponent={list.items ? stateWithoutItems : <Placeholder query={list} />}
       ListFooterComponent={
@@ -67,4 +70,5 @@ export function PagedList({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  header: { gap: SPACING.md },
 });

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { useServices } from '../context/services';
 import { useWorkspace } from '../context/workspace';
-import { getListQueryKey } from '../queries/cachedRecords';
 import { buildPagedQuery } from '../queries/pagedQuery';
+import { getListQueryKey } from '../queries/queryKeys';
 import { CUSTOMERS, DEVICES, VEHICLES } from '../queries/resources';
 import { subscribeToForeground } from '../utils/subscribeToForeground';
 

@@ -1,18 +1,43 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
-import { buildPagedQuery } from '../queries/pagedQuery';
+import { useIsOnline } from '../context/services';
+import { useWorkspace } from '../context/workspace';
+import { buildPagedQuery, dropLaterPages } from '../queries/pagedQuery';
 
 /** Returns one of the API's lists in the form that PagedList draws. `items` is undefined until loaded. */
 export function usePagedList(queryKey, fetchPage, filters) {
-  const query = useInfiniteQuery(buildPagedQuery(queryKey, fetchPage, filters));
+  const { queryClient } = useWorkspace();
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const queryHash = hashKey(queryKey);
+
+  function resetPages() {
+    // Offline, the later pages could not be fetched again.
+    if (isOnline) {
+      dropLaterPages(queryClient, queryKey);
+    }
+  }
+
+  // This effect must precede the query's, which starts the refetch.
+  const resetPagesOnOpen = useEffectEvent(resetPages);
+  useEffect(() => resetPagesOnOpen(), [queryHash]);
+
+  const query = useInfiniteQuery({
+    ...buildPagedQuery(queryKey, fetchPage, filters),
+    enabled: isFocused,
+  });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
 
   return {
     items,
     error: query.error,
     hasMore: query.hasNextPage,
-    refetch: query.refetch,
     loadMore: () => query.fetchNextPage({ cancelRefetch: false }),
+    refetch() {
+      resetPages();
+      return query.refetch();
+    },
   };
 }

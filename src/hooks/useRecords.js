@@ -1,22 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useIsOnline } from '../context/services';
 import { usePendingActions, useWorkspace } from '../context/workspace';
-import {
-  findCachedRecord,
-  getListQueryKey,
-  getRecordQueryKey,
-  listCachedRecords,
-} from '../queries/cachedRecords';
+import { findCachedRecord } from '../queries/cachedRecords';
+import { mergePendingRecords, searchLocalRecords } from '../queries/listedRecords';
+import { getListQueryKey, getRecordQueryKey } from '../queries/queryKeys';
 import { AppError } from '../utils/errors';
+import { useIsResponseSlow } from './useIsResponseSlow';
 import { usePagedList } from './usePagedList';
 
 const OFFLINE_ERROR = new AppError('offline');
 
 /**
- * Returns a list of customers, vehicles or devices, with the pending actions applied. When the
- * server can't answer, it filters the records that the phone has seen.
+ * Returns a list of customers, vehicles or devices, with the pending actions applied. While the
+ * server is slow or unreachable, it filters the records that the phone has seen.
  */
 export function useRecordList(resource, { search, status, attention, customerId } = {}) {
   const { api, queryClient } = useWorkspace();
@@ -31,15 +30,14 @@ export function useRecordList(resource, { search, status, attention, customerId 
     filters,
   );
   const error = useIsOnline() ? list.error : OFFLINE_ERROR;
-  const isFromCache = error?.code === 'offline' || (error !== null && !list.items);
+  const isSlow = useIsResponseSlow(!list.items);
+  const isFromCache = isSlow || error?.code === 'offline' || (error !== null && !list.items);
 
   const items = useMemo(() => {
     if (!isFromCache) {
-      const isListed = (record) => !record.syncState || resource.matches(record, filters);
-      return list.items && resource.applyActions(list.items, actions).filter(isListed);
+      return list.items && mergePendingRecords(resource, list.items, actions, filters);
     }
-    const known = resource.applyActions(listCachedRecords(queryClient, resource), actions);
-    const matches = known.filter((record) => resource.matches(record, filters));
+    const matches = searchLocalRecords(queryClient, resource, actions, filters);
     // Only the server can say that there is no match.
     return matches.length > 0 || list.items ? matches : undefined;
   }, [isFromCache, list.items, resource, actions, filters, queryClient]);
@@ -51,6 +49,7 @@ export function useRecordList(resource, { search, status, attention, customerId 
 export function useRecord(resource, key) {
   const { api, queryClient } = useWorkspace();
   const actions = usePendingActions();
+  const isFocused = useIsFocused();
   const isLocal = resource.applyActions([], actions).some((record) => resource.hasKey(record, key));
   const {
     data: fetched,
@@ -59,7 +58,8 @@ export function useRecord(resource, key) {
   } = useQuery({
     queryKey: getRecordQueryKey(resource, key),
     queryFn: () => resource.fetchRecord(api, key),
-    enabled: !isLocal,
+    // A return to the screen refetches, since `lastSeenAt` ages while the screen is hidden.
+    enabled: isFocused && !isLocal,
   });
   const isDeleted = error?.code === 'not_found' && !isLocal;
 

@@ -1,68 +1,91 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import { getPhotosQueryKey, getRecordQueryKey } from './queryKeys';
 import { CUSTOMERS, DEVICES, VEHICLES } from './resources';
 
-export function getRecordQueryKey(resource, key) {
-  return [resource.name, 'record', key];
+/** Returns a resource's list and record queries that have data, least recently fetched first. */
+function findCachedQueries(queryClient, resource) {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [resource.name], predicate: (query) => query.state.data !== undefined })
+    .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt);
 }
 
-export function getListQueryKey(resource, filters) {
-  return [resource.name, 'list', filters];
+function collectNewestRecords(queryClient, resource) {
+  const records = findCachedQueries(queryClient, resource).flatMap(
+    ({ state: { data } }) => data.pages?.flatMap((page) => page.items) ?? data,
+  );
+  // Copies are not merged, because the API omits a field such as `mapping` once it has ended.
+  return [...new Map(records.map((record) => [record.id, record])).values()];
 }
 
-export function getInstallCheckQueryKey(checkId) {
-  return ['installCheck', checkId];
-}
-
-export function getPhotosQueryKey(mappingId) {
-  return ['photos', mappingId];
-}
-
-/** Returns every record of one kind that any cached list or detail holds, each at its newest. */
+/** Returns the newest cached copy of each of a resource's records, in list order. */
 export function listCachedRecords(queryClient, resource) {
-  const queries = queryClient.getQueryCache().findAll({ queryKey: [resource.name] });
-  const recordsById = new Map();
-  for (const { state } of queries.sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt)) {
-    const records = state.data?.pages?.flatMap((page) => page.items) ?? [state.data];
-    for (const record of records.filter(Boolean)) {
-      recordsById.set(record.id, { ...recordsById.get(record.id), ...record });
-    }
-  }
-  return [...recordsById.values()].sort((a, b) =>
+  return collectNewestRecords(queryClient, resource).sort((a, b) =>
     resource.getSortText(a) < resource.getSortText(b) ? -1 : 1,
   );
 }
 
 export function findCachedRecord(queryClient, resource, key) {
-  return listCachedRecords(queryClient, resource).find((record) => resource.hasKey(record, key));
+  return collectNewestRecords(queryClient, resource).find((record) => resource.hasKey(record, key));
 }
 
-function updateCachedLists(queryClient, resource, updateItems) {
-  const lists = queryClient.getQueryCache().findAll({ queryKey: [resource.name, 'list'] });
-  for (const { queryKey, state } of lists.filter((list) => list.state.data)) {
-    const pages = state.data.pages.map((page) => ({ ...page, items: updateItems(page.items) }));
-    // The list's other records are no newer than they were.
-    queryClient.setQueryData(
-      queryKey,
-      { ...state.data, pages },
-      { updatedAt: state.dataUpdatedAt },
-    );
+/** Maps the records of each of a resource's cached queries through `updateRecords`. */
+function updateCachedRecords(queryClient, resource, updateRecords) {
+  for (const { queryKey, state } of findCachedQueries(queryClient, resource)) {
+    const pages = state.data.pages?.map((page) => ({ ...page, items: updateRecords(page.items) }));
+    const data = pages ? { ...state.data, pages } : updateRecords([state.data])[0];
+    // Each write dehydrates the whole cache for the persister, so unchanged queries are skipped.
+    if (replaceEqualDeep(state.data, data) === state.data) {
+      continue;
+    }
+    // The query's other records and fields are no newer than they were.
+    queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
+    // Setting data also resets this flag, which a hidden list needs to refetch later.
+    if (state.isInvalidated) {
+      queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
+    }
   }
 }
 
-/** Forgets a deleted record, so that it does not return when the phone is offline. */
+/** Removes a deleted record, so that it does not return when the phone is offline. */
 export function removeCachedRecord(queryClient, resource, id) {
   queryClient.removeQueries({ queryKey: getRecordQueryKey(resource, id) });
-  updateCachedLists(queryClient, resource, (items) => items.filter((item) => item.id !== id));
-}
-
-function cacheRecord(queryClient, resource, record, key = record.id) {
-  queryClient.setQueryData(getRecordQueryKey(resource, key), record);
-  updateCachedLists(queryClient, resource, (items) =>
-    items.map((item) => (item.id === record.id ? record : item)),
+  updateCachedRecords(queryClient, resource, (records) =>
+    records.filter((record) => record.id !== id),
   );
 }
 
+function cacheRecord(queryClient, resource, record, key = record.id) {
+  updateCachedRecords(queryClient, resource, (records) =>
+    records.map((other) => (other.id === record.id ? record : other)),
+  );
+  queryClient.setQueryData(getRecordQueryKey(resource, key), record);
+}
+
+export function cacheCustomer(queryClient, customer) {
+  cacheRecord(queryClient, CUSTOMERS, customer);
+}
+
+/** Stores a device, and updates `fittedDevice` of the vehicles that it has left or joined. */
 export function cacheDevice(queryClient, device) {
   cacheRecord(queryClient, DEVICES, device, device.serial);
+  updateCachedRecords(queryClient, VEHICLES, (vehicles) =>
+    vehicles.map((vehicle) => updateFittedDevice(vehicle, device)),
+  );
+}
+
+function updateFittedDevice(vehicle, { serial, model, lastSeenAt, mapping }) {
+  if (vehicle.id === mapping?.vehicleId) {
+    const { id: mappingId, installCheckPassed } = mapping;
+    return {
+      ...vehicle,
+      fittedDevice: { mappingId, serial, model, lastSeenAt, installCheckPassed },
+    };
+  }
+  return vehicle.fittedDevice?.serial === serial
+    ? { ...vehicle, fittedDevice: undefined }
+    : vehicle;
 }
 
 /** Keeps a synced action's result, so that it stays on screen if the network is lost again. */

@@ -7,7 +7,21 @@ export function buildPagedQuery(queryKey, fetchPage, filters = {}) {
     queryFn: ({ pageParam }) => fetchPage({ ...filters, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    // Each keystroke makes a query, so searches are not kept for good.
+    // A refetch requests every loaded page, so a scrolled list refetches only once invalidated.
+    staleTime: (query) => (query.state.data?.pages.length > 1 ? Infinity : 0),
+    // Each keystroke creates a query, so searches expire.
     gcTime: filters.search ? SEARCH_RETENTION_MS : Infinity,
   };
+}
+
+/** Drops all pages but the first, so that the next refetch makes one request. */
+export function dropLaterPages(queryClient, queryKey) {
+  const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  if (data?.pages.length > 1) {
+    queryClient.setQueryData(
+      queryKey,
+      { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+      { updatedAt: dataUpdatedAt },
+    );
+  }
 }

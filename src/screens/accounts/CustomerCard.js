@@ -10,7 +10,7 @@ import { SyncBadge } from '../../components/statusBadges';
 import { showErrorToast, showSuccessToast } from '../../components/toasts';
 import { useAdapters, useIsOnline } from '../../context/services';
 import { useWorkspace } from '../../context/workspace';
-import { CUSTOMERS } from '../../queries/resources';
+import { cacheCustomer } from '../../queries/cachedRecords';
 import { formatMobile } from '../../utils/text';
 
 const INVITE_DETAILS = {
@@ -27,10 +27,10 @@ export function CustomerCard({ customer }) {
   const { icon, tone, label } = INVITE_STYLES[customer.inviteState];
 
   async function resendInvitation() {
-    const { inviteState, email } = await api.resendInvitation(customer.id);
-    await queryClient.invalidateQueries({ queryKey: [CUSTOMERS.name] });
-    if (inviteState === 'sent') {
-      showSuccessToast(`Invitation sent to ${email}`);
+    const updated = await api.resendInvitation(customer.id);
+    cacheCustomer(queryClient, updated);
+    if (updated.inviteState === 'sent') {
+      showSuccessToast(`Invitation sent to ${updated.email}`);
     } else {
       showErrorToast("The invitation couldn't be sent. The server will keep trying.");
     }

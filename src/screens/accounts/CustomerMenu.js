@@ -5,7 +5,7 @@ import { Trash, UserCheck, UserX } from '../../components/icons';
 import { showSuccessToast } from '../../components/toasts';
 import { useConfirm } from '../../context/confirmation';
 import { useProfile, useWorkspace } from '../../context/workspace';
-import { removeCachedRecord } from '../../queries/cachedRecords';
+import { cacheCustomer, removeCachedRecord } from '../../queries/cachedRecords';
 import { CUSTOMERS } from '../../queries/resources';
 
 export function CustomerMenu({ customer, hasVehicles }) {
@@ -28,13 +28,13 @@ export function CustomerMenu({ customer, hasVehicles }) {
     const message =
       "They are signed out of the fleet apps at once, and can't get new vehicles. You can reactivate them later.";
     if (await confirm({ title: `Deactivate ${name}?`, message, confirmLabel: 'Deactivate' })) {
-      await api.deactivateCustomer(id);
+      cacheCustomer(queryClient, await api.deactivateCustomer(id));
       finishChange('Customer deactivated');
     }
   }
 
   async function reactivateCustomer() {
-    await api.reactivateCustomer(id);
+    cacheCustomer(queryClient, await api.reactivateCustomer(id));
     finishChange('Customer reactivated');
   }
 

@@ -6,7 +6,7 @@ import { PHOTO_KIND_LABELS } from '../../constants/labels';
 import { SPACING } from '../../constants/theme';
 import { useConfirm } from '../../context/confirmation';
 import { usePendingActions, useWorkspace } from '../../context/workspace';
-import { getPhotosQueryKey } from '../../queries/cachedRecords';
+import { getPhotosQueryKey } from '../../queries/queryKeys';
 import { applyPhotoActions } from '../../sync/pendingRecords';
 import { generateId } from '../../utils/records';
 import { PhotoSlot } from './PhotoSlot';

@@ -5,7 +5,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { ClipboardCheck } from '../../components/icons';
 import { useAdapters, useIsOnline } from '../../context/services';
 import { useWorkspace } from '../../context/workspace';
-import { getInstallCheckQueryKey } from '../../queries/cachedRecords';
+import { getInstallCheckQueryKey } from '../../queries/queryKeys';
 
 export function CheckButtons({ device }) {
   const navigation = useNavigation();

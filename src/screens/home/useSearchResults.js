@@ -2,12 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useIsOnline } from '../../context/services';
 import { usePendingActions, useWorkspace } from '../../context/workspace';
-import { listCachedRecords } from '../../queries/cachedRecords';
+import { useIsResponseSlow } from '../../hooks/useIsResponseSlow';
+import { mergePendingRecords, searchLocalRecords } from '../../queries/listedRecords';
 import { CUSTOMERS, DEVICES, VEHICLES } from '../../queries/resources';
 
 const MAX_MATCH_COUNT = 10;
 
-/** Searches the server, or the records on the phone when the server can't be reached. */
+/** Searches the server, or the records on the phone while the server is slow or unreachable. */
 export function useSearchResults(search) {
   const { api, queryClient } = useWorkspace();
   const actions = usePendingActions();
@@ -16,18 +17,14 @@ export function useSearchResults(search) {
     queryFn: () => api.searchRecords(search),
     gcTime: 0,
   });
-  const isFromCache = !useIsOnline() || query.error?.code === 'offline';
+  const isSlow = useIsResponseSlow(query.isPending);
+  const isFromCache = !useIsOnline() || isSlow || query.error?.code === 'offline';
 
   function getMatches(resource) {
     const records = isFromCache
-      ? listCachedRecords(queryClient, resource)
-      : query.data[resource.name];
-    return resource
-      .applyActions(records, actions)
-      .filter(
-        (record) => (!isFromCache && !record.syncState) || resource.matches(record, { search }),
-      )
-      .slice(0, MAX_MATCH_COUNT);
+      ? searchLocalRecords(queryClient, resource, actions, { search })
+      : mergePendingRecords(resource, query.data[resource.name], actions, { search });
+    return records.slice(0, MAX_MATCH_COUNT);
   }
 
   const hasResults = isFromCache || query.data;

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceSeconds,
+  CUSTOMER,
+  DEVICE,
+  fillFields,
+  pressLabel,
+  pressText,
+  renderApp,
+  scanCode,
+  VEHICLE,
+} from './support/renderApp';
+
+let phone;
+let server;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  ({ phone, server } = await renderApp({ '/customers/customer': CUSTOMER }));
+});
+
+test('a request without a response brings up the offline banner', async () => {
+  phone.isSignalLost = true;
+
+  await pressText('Devices');
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+});
+
+test('a list shows cached records while its response is slow', async () => {
+  server.latencyMs = 15_000;
+
+  await pressText('Accounts');
+  await advanceSeconds(2);
+
+  expect(screen.getByText(CUSTOMER.name)).toBeOnTheScreen();
+});
+
+test('a search shows cached matches while its response is slow', async () => {
+  server.latencyMs = 15_000;
+
+  await pressLabel('Search');
+  await fillFields({ 'Serial, registration or customer': 'lake' });
+  await advanceSeconds(2);
+
+  expect(screen.getByText(CUSTOMER.name)).toBeOnTheScreen();
+});
+
+test("a customer's contact details stay when their vehicles fail to load", async () => {
+  delete server.reads['/vehicles'];
+
+  await pressText('Accounts', CUSTOMER.name);
+  await screen.findByText('This list may be out of date');
+
+  expect(screen.getByText(CUSTOMER.email)).toBeOnTheScreen();
+});
+
+test('a response that arrives after its screen has closed does not replace Home', async () => {
+  await pressText('Change Vehicle');
+  await scanCode(DEVICE.serial);
+  await pressText('Pick a vehicle', VEHICLE.registration);
+  server.latencyMs = 5000;
+  server.faults = [
+    { status: 201, data: { id: 'mapping', vehicleId: VEHICLE.id, vehicle: VEHICLE } },
+  ];
+  await pressText('Confirm fitting');
+
+  await pressLabel('Go back');
+  await advanceSeconds(6);
+
+  expect(screen.getByText('Needs attention')).toBeOnTheScreen();
+});
