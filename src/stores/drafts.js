@@ -5,16 +5,37 @@ export function createDraftsStore() {
   return createStore((set, get) => ({
     /** The state of the Add Vehicle wizard, or null. */
     vehicleDraft: null,
-    /** The serial that was scanned for a vehicle and is not mapped yet, by registration. */
+    /**
+     * By registration, the serial candidates of a device that was scanned but is not mapped yet.
+     * There are several only if a label with several numbers was scanned offline.
+     *
+     * @type {Record<string, string[] | undefined>}
+     */
     scannedSerials: {},
 
     saveVehicleDraft(vehicleDraft) {
       set({ vehicleDraft });
     },
 
-    /** An undefined `serial` forgets the vehicle's. */
-    saveScannedSerial(registration, serial) {
-      set({ scannedSerials: { ...get().scannedSerials, [registration]: serial } });
+    /** Points the draft at `existingId` if its customer was a duplicate of that one. */
+    repointDraftCustomer(duplicateId, existingId) {
+      const { vehicleDraft } = get();
+      if (vehicleDraft?.customer.id === duplicateId) {
+        const customer = { ...vehicleDraft.customer, id: existingId };
+        set({ vehicleDraft: { ...vehicleDraft, customer } });
+      }
+    },
+
+    /** An undefined `serials` removes the vehicle's entry. */
+    saveScannedSerials(registration, serials) {
+      set({ scannedSerials: { ...get().scannedSerials, [registration]: serials } });
+    },
+
+    moveScannedSerials(oldRegistration, newRegistration) {
+      const { [oldRegistration]: serials, ...others } = get().scannedSerials;
+      if (serials) {
+        set({ scannedSerials: { ...others, [newRegistration]: serials } });
+      }
     },
   }));
 }

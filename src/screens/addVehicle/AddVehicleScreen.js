@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { IconButton } from '../../components/IconButton';
@@ -45,34 +44,33 @@ export function AddVehicleScreen(props) {
 }
 
 function Wizard({ navigation, route }) {
-  const { draft, isStored, updateDraft, clearDraft } = useVehicleDraft(route.params);
-  const allowLeaving = useLeaveGuard(isStored, clearDraft);
+  const vehicleDraft = useVehicleDraft(route.params);
+  const { draft, isStored, updateDraft, closeDraft } = vehicleDraft;
+  const allowLeaving = useLeaveGuard(isStored, closeDraft);
   const { step } = draft;
   const { pickedCustomer } = route.params;
 
   const goToPreviousStep = () => updateDraft({ step: step - 1 });
-  const isFocused = useIsFocused();
   const canStepBack = isStored && step > STEPS.customer;
-  useHardwareBack(goToPreviousStep, isFocused && canStepBack);
+  useHardwareBack(goToPreviousStep, canStepBack);
 
   function pickCustomer({ id, name }) {
     const customer = { id, name };
     updateDraft({ customer, step: getFirstOpenStep({ ...draft, customer }) });
   }
 
-  const takePickedCustomer = useEffectEvent(() => {
+  const applyPickedCustomer = useEffectEvent(() => {
     pickCustomer(pickedCustomer);
     navigation.setParams({ pickedCustomer: undefined });
   });
   useEffect(() => {
     if (pickedCustomer) {
-      takePickedCustomer();
+      applyPickedCustomer();
     }
   }, [pickedCustomer]);
 
-  function leaveFor(screenName, params) {
+  function replaceScreen(screenName, params) {
     allowLeaving();
-    clearDraft();
     navigation.replace(screenName, params);
   }
 
@@ -106,6 +104,14 @@ function Wizard({ navigation, route }) {
         <Screen {...screenProps}>
           <DeviceScanner
             acceptsUnverified
+            initialNotice={
+              draft.device && {
+                tone: 'info',
+                title: 'Already scanned',
+                message: draft.device.serial,
+                action: { label: 'Keep it', onPress: () => updateDraft({ step: STEPS.details }) },
+              }
+            }
             getRefusal={refuseUnlessUnassigned}
             onDevice={(device) => updateDraft({ device, step: STEPS.details })}
           />
@@ -117,9 +123,8 @@ function Wizard({ navigation, route }) {
       return (
         <DocumentsStep
           screenProps={screenProps}
-          draft={draft}
-          updateDraft={updateDraft}
-          onLeave={leaveFor}
+          vehicleDraft={vehicleDraft}
+          onLeave={replaceScreen}
         />
       );
   }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { AppText } from '../../components/AppText';
@@ -8,74 +7,37 @@ import { Inline } from '../../components/Inline';
 import { Plate } from '../../components/Plate';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { showErrorToast, showSavedToast } from '../../components/toasts';
+import { showErrorToast } from '../../components/toasts';
 import { DOCUMENT_KIND_LABELS } from '../../constants/labels';
-import { useWorkspace } from '../../context/workspace';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { normalizeCode } from '../../utils/serials';
 import { validateExpiry } from '../../utils/validation';
-import { buildDocumentUpload } from '../documents/buildDocumentUpload';
 import { DocumentEditor } from '../documents/DocumentEditor';
-import { parseVehicleFormValues } from '../vehicles/vehicleFormValues';
 import { VehicleSaveError } from '../vehicles/VehicleSaveError';
 import { STEPS } from './useVehicleDraft';
+import { useVehicleSubmission } from './useVehicleSubmission';
 
-export function DocumentsStep({ screenProps, draft, updateDraft, onLeave }) {
-  const navigation = useNavigation();
-  const { queue, draftsStore } = useWorkspace();
+export function DocumentsStep({ screenProps, vehicleDraft, onLeave }) {
+  const { draft, updateDraft } = vehicleDraft;
+  const { error, submitVehicle, openExistingVehicle } = useVehicleSubmission(vehicleDraft, onLeave);
   const [showsErrors, setShowsErrors] = useState(false);
-  const [error, setError] = useState(null);
-  const { vehicleId, customer, device } = draft;
-  const fields = parseVehicleFormValues(draft.details);
-  const { registration } = fields;
-  const documentEntries = Object.entries(draft.documents);
 
-  function changeDocument(kind, document) {
-    const others = documentEntries.filter(([otherKind]) => otherKind !== kind);
-    updateDraft({
-      documents: Object.fromEntries(document ? [...others, [kind, document]] : others),
-    });
-  }
-
-  async function submitVehicle() {
-    const vehicle = await queue.submit({
-      type: 'createVehicle',
-      recordId: vehicleId,
-      payload: { customerId: customer.id, ...fields },
-      display: { subject: registration, customerName: customer.name },
-    });
-    await queue.enqueue(
-      ...documentEntries.map(([kind, document]) =>
-        buildDocumentUpload(document, { vehicleId, registration, kind }),
-      ),
-    );
-    draftsStore.getState().saveScannedSerial(registration, device.serial);
-
-    if (vehicle) {
-      onLeave('FitDevice', {
-        vehicleId,
-        serial: device.serial,
-        confirmedDevice: { mappingId: device.mapping?.id },
-      });
-    } else {
-      showSavedToast(null, 'Vehicle');
-      onLeave('VehicleDetail', { vehicleId });
-    }
-  }
-
-  async function saveVehicle() {
+  const [saveVehicle, isSaving] = useAsyncHandler(() => {
     setShowsErrors(true);
-    setError(null);
-    const [undatedKind] =
-      documentEntries.find(([kind, { expiresOn }]) => validateExpiry(kind, expiresOn)) ?? [];
-    if (undatedKind) {
-      showErrorToast(`${DOCUMENT_KIND_LABELS[undatedKind]} needs an expiry date`);
-    } else {
-      await submitVehicle().catch(setError);
-    }
-  }
+    const undatedKind = Object.keys(draft.documents).find((kind) =>
+      validateExpiry(kind, draft.documents[kind].expiresOn),
+    );
+    return undatedKind
+      ? showErrorToast(`${DOCUMENT_KIND_LABELS[undatedKind]} needs an expiry date`)
+      : submitVehicle();
+  });
 
-  function openExistingVehicle(existingId) {
-    draftsStore.getState().saveScannedSerial(registration, device.serial);
-    navigation.navigate('VehicleDetail', { vehicleId: existingId });
+  // Imports overlap, so each one changes the latest documents, not those of the render that began it.
+  function changeDocument(kind, document) {
+    updateDraft(({ documents }) => {
+      const others = Object.entries(documents).filter(([otherKind]) => otherKind !== kind);
+      return { documents: Object.fromEntries(document ? [...others, [kind, document]] : others) };
+    });
   }
 
   return (
@@ -89,17 +51,18 @@ export function DocumentsStep({ screenProps, draft, updateDraft, onLeave }) {
               <Button
                 label="Back"
                 variant="secondary"
+                disabled={isSaving}
                 onPress={() => updateDraft({ step: STEPS.details })}
               />
             }
-            primary={<Button label="Save" onPress={saveVehicle} />}
+            primary={<Button label="Save" loading={isSaving} onPress={saveVehicle} />}
           />
         </>
       }
     >
       <ScrollContent>
         <Inline>
-          <Plate registration={registration} />
+          <Plate registration={normalizeCode(draft.details.registration)} />
           <AppText variant="caption">You can also add these later.</AppText>
         </Inline>
         {Object.keys(DOCUMENT_KIND_LABELS).map((kind) => (

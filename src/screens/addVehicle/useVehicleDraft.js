@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useWorkspace } from '../../context/workspace';
@@ -31,10 +31,17 @@ export function useVehicleDraft(routeParams) {
   const { draftsStore } = useWorkspace();
   const storedDraft = useStore(draftsStore, (state) => state.vehicleDraft);
   const [draft, setDraft] = useState(() => storedDraft ?? createDraft(routeParams));
+  const isClosedRef = useRef(false);
 
+  /** `changes` is an object, or a function of the latest draft that returns one. */
   function updateDraft(changes) {
+    // A scan or a file import can finish after the draft was saved or discarded.
+    if (isClosedRef.current) {
+      return;
+    }
     const { vehicleDraft, saveVehicleDraft } = draftsStore.getState();
-    const updated = { ...(vehicleDraft ?? draft), ...changes };
+    const latest = vehicleDraft ?? draft;
+    const updated = { ...latest, ...(typeof changes === 'function' ? changes(latest) : changes) };
     saveVehicleDraft(updated);
     setDraft(updated);
   }
@@ -43,7 +50,17 @@ export function useVehicleDraft(routeParams) {
     draft,
     isStored: storedDraft !== null,
     updateDraft,
-    /** Forgets the stored draft, and leaves the screen as it is while it closes. */
-    clearDraft: () => draftsStore.getState().saveVehicleDraft(null),
+
+    /** Removes the stored draft and ignores later changes. `draft` keeps its value. */
+    closeDraft() {
+      isClosedRef.current = true;
+      draftsStore.getState().saveVehicleDraft(null);
+    },
+
+    /** Undoes `closeDraft`. */
+    reopenDraft() {
+      isClosedRef.current = false;
+      updateDraft({});
+    },
   };
 }

@@ -6,6 +6,7 @@ import { Inline } from '../../components/Inline';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Plate } from '../../components/Plate';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { FIXED_COLORS } from '../../constants/theme';
 import { useRecord } from '../../hooks/useRecords';
 import { DEVICES, VEHICLES } from '../../queries/resources';
@@ -14,29 +15,29 @@ import { refuseUnlessUnassigned } from '../scan/refuseUnlessUnassigned';
 import { FitDeviceForm } from './FitDeviceForm';
 
 /**
- * Fits a device to a vehicle, or replaces the one that it has. Without a `serial` it scans first.
+ * Fits a device to a vehicle, or replaces the one that it has. Without `serials` it scans first.
  * Add Vehicle passes `confirmedDevice`, the state that the installer saw, to fit it at once.
  */
 export function FitDeviceScreen({ navigation, route }) {
-  const { vehicleId, serial, confirmedDevice } = route.params;
+  const { vehicleId, serials, confirmedDevice } = route.params;
   const query = useRecord(VEHICLES, vehicleId);
   const vehicle = query.data;
   const title = vehicle?.fittedDevice ? 'Replace device' : 'Fit device';
-  const setSerial = (scanned) =>
-    navigation.setParams({ serial: scanned, confirmedDevice: undefined });
+  const setSerials = (scanned) =>
+    navigation.setParams({ serials: scanned, confirmedDevice: undefined });
 
   if (!vehicle) {
     return <PlaceholderScreen title={title} query={query} />;
   }
-  if (serial) {
+  if (serials) {
     return (
       <ScannedDevice
-        key={serial}
+        key={serials[0]}
         title={title}
         vehicle={vehicle}
-        serial={serial}
+        serials={serials}
         confirmedDevice={confirmedDevice}
-        onRescan={() => setSerial(undefined)}
+        onRescan={() => setSerials(undefined)}
       />
     );
   }
@@ -55,28 +56,34 @@ export function FitDeviceScreen({ navigation, route }) {
     >
       <DeviceScanner
         getRefusal={refuseUnlessUnassigned}
-        onDevice={(device) => setSerial(device.serial)}
+        onDevice={(device) => setSerials([device.serial])}
       />
     </Screen>
   );
 }
 
-// A serial that was scanned offline is verified only here.
-function ScannedDevice({ serial, ...formProps }) {
+/** Verifies a label that may have been scanned offline, taking the first serial that the dealer owns. */
+function ScannedDevice({ serials: [serial, ...otherSerials], ...formProps }) {
   const query = useRecord(DEVICES, serial);
   const { title, vehicle, onRescan } = formProps;
+  const isUnregistered = query.error?.code === 'not_found';
 
-  if (query.error?.code === 'not_found') {
+  if (isUnregistered && otherSerials.length > 0) {
+    return <ScannedDevice {...formProps} serials={otherSerials} />;
+  }
+  if (isUnregistered) {
     return (
       <Screen
         title={title}
         footer={<Button label="Scan another device" icon={ScanLine} onPress={onRescan} />}
       >
-        <EmptyState
-          icon={ScanBarcode}
-          title="Device not registered to your dealer"
-          message={`${serial} can't be fitted. ${vehicle.registration} is saved without a device.`}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon={ScanBarcode}
+            title="Device not registered to your dealer"
+            message={`${serial} can't be fitted. ${vehicle.registration} is saved without a device.`}
+          />
+        </ScrollContent>
       </Screen>
     );
   }

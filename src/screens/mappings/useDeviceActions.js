@@ -51,7 +51,7 @@ export function useDeviceActions(device, hasUnsavedInput) {
       return runChange(buildMappingCreation(api, request, confirmDisplacing), (mapping) => {
         allowLeaving();
         navigation.popTo('DeviceLive', { serial: device.serial });
-        draftsStore.getState().saveScannedSerial(vehicle.registration, undefined);
+        draftsStore.getState().saveScannedSerials(vehicle.registration, undefined);
         finishChange({ status: 'installed', mapping }, `Fitted to ${vehicle.registration}`);
       });
     },

@@ -30,9 +30,10 @@ async function fetchFirstOwnedDevice(api, candidates) {
  * @param {object} props
  * @param {(device: object) => object | undefined} [props.getRefusal] Returns a Notice's props for a
  *   device that the flow can't use.
- * @param {boolean} [props.acceptsUnverified] Offline, gives `{ serial }` for a device not seen before.
+ * @param {boolean} [props.acceptsUnverified] Offline, gives `{ serial, candidates }` for a device that
+ *   is not cached.
  */
-export function DeviceScanner({ onDevice, getRefusal, acceptsUnverified }) {
+export function DeviceScanner({ onDevice, getRefusal, acceptsUnverified, initialNotice }) {
   const { api, queryClient } = useWorkspace();
   const { dealer } = useProfile();
   const isOnline = useIsOnline();
@@ -50,7 +51,7 @@ export function DeviceScanner({ onDevice, getRefusal, acceptsUnverified }) {
       .map((serial) => findCachedRecord(queryClient, DEVICES, serial))
       .find(Boolean);
     return cached || acceptsUnverified
-      ? acceptDevice(cached ?? { serial: candidates[0] })
+      ? acceptDevice(cached ?? { serial: candidates[0], candidates })
       : NOT_CACHED_NOTICE;
   }
 
@@ -77,5 +78,5 @@ export function DeviceScanner({ onDevice, getRefusal, acceptsUnverified }) {
     }
   }
 
-  return <SerialScanner onSerials={identifyDevice} />;
+  return <SerialScanner onSerials={identifyDevice} initialNotice={initialNotice} />;
 }

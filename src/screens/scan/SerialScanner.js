@@ -35,6 +35,7 @@ const NO_SERIAL_NOTICE = {
  */
 export function SerialScanner({
   onSerials,
+  initialNotice,
   submitLabel = 'Find',
   heading = 'Label hard to reach?',
 }) {
@@ -43,7 +44,7 @@ export function SerialScanner({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const form = useForm({ defaultValues: { serial: '' } });
-  const [notice, setNotice] = useState(undefined);
+  const [notice, setNotice] = useState(initialNotice);
   const lastSeenTimes = useRef(new Map());
 
   const [submitCandidates, isBusy] = useAsyncHandler(async (candidates) => {

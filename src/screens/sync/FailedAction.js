@@ -50,12 +50,17 @@ function getCorrection({ type, recordId, display, failure }) {
 export function FailedAction({ action }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { queue } = useWorkspace();
+  const { queue, draftsStore } = useWorkspace();
   const dependents = getDependents(usePendingActions(), action);
   const { icon, title, noun } = describeAction(action);
   const { failure, display, attempts } = action;
   const adoptLabel = isCreate(action) && ADOPT_LABELS[failure.code];
   const correction = getCorrection(action);
+
+  async function adoptExistingRecord() {
+    await queue.adoptExistingRecord(action);
+    draftsStore.getState().repointDraftCustomer(action.recordId, failure.details.customerId);
+  }
 
   async function discardAction() {
     const message =
@@ -82,9 +87,7 @@ export function FailedAction({ action }) {
         <AppText secondary>
           {describeError(failure).replace(/\.?$/, '.')} The {noun} is still saved on this phone.
         </AppText>
-        {adoptLabel && (
-          <Button label={adoptLabel} onPress={() => queue.adoptExistingRecord(action)} />
-        )}
+        {adoptLabel && <Button label={adoptLabel} onPress={adoptExistingRecord} />}
         {correction && (
           <Button
             label={correction.label}

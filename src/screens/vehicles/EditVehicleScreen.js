@@ -27,7 +27,7 @@ export function EditVehicleScreen({ navigation, route }) {
 }
 
 function VehicleEditor({ vehicle, navigation }) {
-  const { queue } = useWorkspace();
+  const { queue, draftsStore } = useWorkspace();
   // Changes are measured against what the form opened with, not against a later refetch.
   const [original] = useState(vehicle);
   const form = useForm({ defaultValues: toVehicleFormValues(original) });
@@ -47,6 +47,7 @@ function VehicleEditor({ vehicle, navigation }) {
         }),
         'Vehicle',
       );
+      draftsStore.getState().moveScannedSerials(original.registration, fields.registration);
     }
     allowLeaving();
     navigation.goBack();

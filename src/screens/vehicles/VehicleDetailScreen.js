@@ -1,6 +1,5 @@
 import { useStore } from 'zustand';
 
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { DetailList } from '../../components/DetailList';
 import { IconButton } from '../../components/IconButton';
@@ -18,6 +17,7 @@ import { VEHICLES } from '../../queries/resources';
 import { describeMappingPeriod } from '../../utils/mappings';
 import { formatDate } from '../../utils/time';
 import { DocumentList } from '../documents/DocumentList';
+import { FitDeviceButton } from './FitDeviceButton';
 import { VehicleCard } from './VehicleCard';
 import { VehicleMenu } from './VehicleMenu';
 
@@ -27,7 +27,7 @@ export function VehicleDetailScreen({ navigation, route }) {
   const { vehicleId } = route.params;
   const query = useRecord(VEHICLES, vehicleId);
   const vehicle = query.data;
-  const scannedSerial = useStore(
+  const scannedSerials = useStore(
     useWorkspace().draftsStore,
     (state) => state.scannedSerials[vehicle?.registration],
   );
@@ -35,8 +35,6 @@ export function VehicleDetailScreen({ navigation, route }) {
   if (!vehicle) {
     return <PlaceholderScreen title={TITLE} query={query} />;
   }
-  const fitDevice = () => navigation.navigate('FitDevice', { vehicleId, serial: scannedSerial });
-
   return (
     <Screen
       title={TITLE}
@@ -52,18 +50,12 @@ export function VehicleDetailScreen({ navigation, route }) {
       }
       footer={
         !vehicle.fittedDevice && (
-          <Button
-            label="Fit device"
-            icon={Link}
-            needsConnection
-            disabled={vehicle.isLocal}
-            onPress={fitDevice}
-          />
+          <FitDeviceButton vehicle={vehicle} scannedSerials={scannedSerials} />
         )
       }
     >
       <ScrollContent onRefresh={query.refetch}>
-        <VehicleCard vehicle={vehicle} scannedSerial={scannedSerial} />
+        <VehicleCard vehicle={vehicle} scannedSerial={scannedSerials?.[0]} />
         {/* A vehicle that is known only from a list has no documents or mappings yet. */}
         {vehicle.documents ? (
           <DocumentList vehicle={vehicle} />

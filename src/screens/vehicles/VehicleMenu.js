@@ -11,7 +11,7 @@ import { VEHICLES } from '../../queries/resources';
 export function VehicleMenu({ vehicle }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { api, queryClient } = useWorkspace();
+  const { api, queryClient, draftsStore } = useWorkspace();
   const { id: vehicleId, registration, customerId, fittedDevice } = vehicle;
   const hasPendingActions = usePendingActions().some(
     ({ recordId, payload }) => recordId === vehicleId || payload.vehicleId === vehicleId,
@@ -28,6 +28,7 @@ export function VehicleMenu({ vehicle }) {
       await api.deleteVehicle(vehicleId);
       navigation.goBack();
       removeCachedRecord(queryClient, VEHICLES, vehicleId);
+      draftsStore.getState().saveScannedSerials(registration, undefined);
       queryClient.invalidateQueries();
       showSuccessToast('Vehicle deleted');
     }

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../components/Button';
+import { CloudOff, Link } from '../../components/icons';
+import { usePendingActions } from '../../context/workspace';
+import { getBlockedActions } from '../../sync/actionOrder';
+
+/** Starts the mapping, or says what a vehicle that the server lacks is waiting for. */
+export function FitDeviceButton({ vehicle, scannedSerials }) {
+  const navigation = useNavigation();
+  const actions = usePendingActions();
+
+  if (!vehicle.isLocal) {
+    return (
+      <Button
+        label="Fit device"
+        icon={Link}
+        needsConnection
+        onPress={() =>
+          navigation.navigate('FitDevice', { vehicleId: vehicle.id, serials: scannedSerials })
+        }
+      />
+    );
+  }
+  const isBlocked = getBlockedActions(actions).some(({ recordId }) => recordId === vehicle.id);
+  return isBlocked || vehicle.syncState === 'failed' ? (
+    <Button label="Fix the failed sync" onPress={() => navigation.navigate('PendingSync')} />
+  ) : (
+    <Button label="Needs connection" icon={CloudOff} disabled />
+  );
+}
