@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FIXED_COLORS, SPACING } from '../constants/theme';
 import { useAdapters } from '../context/services';
@@ -37,7 +37,7 @@ export function CameraFrame({ renderCamera, renderOverlay, alternative }) {
     return <CameraUnavailable title="The camera didn't start" message={alternative} />;
   }
   return (
-    <View style={styles.frame}>
+    <View style={[styles.backdrop, styles.frame]}>
       {permission.status === 'granted' &&
         renderCamera({ torch, onError: () => setHasFailed(true), style: StyleSheet.absoluteFill })}
       {renderOverlay(
@@ -55,7 +55,7 @@ export function CameraFrame({ renderCamera, renderOverlay, alternative }) {
 
 function CameraUnavailable({ title, message, children }) {
   return (
-    <View style={[styles.frame, styles.unavailable]}>
+    <ScrollView style={styles.backdrop} contentContainerStyle={styles.unavailable}>
       <CameraOff size={40} color={FIXED_COLORS.mutedOnDark} />
       <AppText variant="title" color={FIXED_COLORS.white} centered>
         {title}
@@ -64,17 +64,20 @@ function CameraUnavailable({ title, message, children }) {
         {message}
       </AppText>
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden', backgroundColor: FIXED_COLORS.night },
+  backdrop: { flex: 1, backgroundColor: FIXED_COLORS.night },
+  frame: { overflow: 'hidden' },
   unavailable: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    padding: SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.xxl,
   },
   torch: {
     width: 56,

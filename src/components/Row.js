@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
@@ -10,14 +10,19 @@ import { Touchable } from './Touchable';
 /**
  * An icon, a title with a subtitle, and something on the right. `title` and `subtitle` are text or
  * elements. `badge` drops below the title where both do not fit, and `trailing` stays in place.
+ * A spinner replaces `trailing` while an async `onPress` runs.
  */
 export function Row({ icon, tone, leading, title, subtitle, badge, trailing, onPress, ...props }) {
   const colors = useColors();
-  const Container = onPress ? Touchable : View;
   const hasChevron = onPress && trailing === undefined && !badge;
+  const idleTrailing = hasChevron ? (
+    <ChevronRight size={20} color={colors.secondaryText} />
+  ) : (
+    trailing
+  );
 
-  return (
-    <Container {...props} {...(onPress && { onPress })} style={styles.row}>
+  const renderContent = (isBusy) => (
+    <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
         <View style={styles.text}>
@@ -30,8 +35,18 @@ export function Row({ icon, tone, leading, title, subtitle, badge, trailing, onP
         </View>
         {badge}
       </View>
-      {hasChevron ? <ChevronRight size={20} color={colors.secondaryText} /> : trailing}
-    </Container>
+      {isBusy ? <ActivityIndicator aria-hidden color={colors.secondaryText} /> : idleTrailing}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable {...props} onPress={onPress} style={styles.row}>
+      {renderContent}
+    </Touchable>
+  ) : (
+    <View {...props} style={styles.row}>
+      {renderContent(false)}
+    </View>
   );
 }
 

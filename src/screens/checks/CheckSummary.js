@@ -8,7 +8,13 @@ import { FIXED_COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { formatClock, formatDayAndClock } from '../../utils/time';
 import { Finding } from '../devices/Finding';
-import { AVAILABILITY_TEXTS, formatSignalValue } from '../devices/signalStyles';
+import {
+  AVAILABILITY_TEXTS,
+  formatSignalValue,
+  SIGNAL_STATUS_STYLES,
+} from '../devices/signalStyles';
+
+const STATUS_ICONS = { pass: CircleCheck, fail: CircleX, pending: Clock };
 
 function describeCriterion(signal) {
   const missingText = AVAILABILITY_TEXTS[signal.availability];
@@ -29,11 +35,6 @@ export function CheckSummary({ name, result, subject }) {
   const colors = useColors();
   const { passed, checkedAt, criteria, findings } = result;
   const VerdictIcon = passed ? Check : X;
-  const statusIcons = {
-    pass: <CircleCheck aria-label="Pass" size={20} color={colors.success} />,
-    fail: <CircleX aria-label="Fail" size={20} color={colors.error} />,
-    pending: <Clock aria-label="Waiting" size={20} color={colors.warning} />,
-  };
 
   return (
     <>
@@ -60,7 +61,7 @@ export function CheckSummary({ name, result, subject }) {
       </View>
       <DetailList
         entries={criteria.map((signal) => ({
-          leading: statusIcons[signal.status],
+          leading: <StatusIcon status={signal.status} />,
           label: signal.label,
           value: describeCriterion(signal),
           color: { fail: colors.error, pending: colors.warning }[signal.status],
@@ -70,6 +71,17 @@ export function CheckSummary({ name, result, subject }) {
         <Finding key={finding.code} finding={finding} />
       ))}
     </>
+  );
+}
+
+function StatusIcon({ status }) {
+  const colors = useColors();
+  const { tone, label } = SIGNAL_STATUS_STYLES[status];
+  const Icon = STATUS_ICONS[status];
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Icon size={20} color={colors[tone]} />
+    </View>
   );
 }
 
