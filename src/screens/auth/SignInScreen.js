@@ -19,9 +19,9 @@ export function SignInScreen({ navigation }) {
   const [error, setError] = useState(null);
 
   const [signIn, isSigningIn] = useAsyncHandler(
-    form.handleSubmit((credentials) => {
+    form.handleSubmit(({ email, password }) => {
       setError(null);
-      return authApi.signIn(credentials).then(saveSession, setError);
+      return authApi.signIn({ email: normalizeEmail(email), password }).then(saveSession, setError);
     }),
   );
 

@@ -14,7 +14,7 @@ import { useWorkspace } from '../../context/workspace';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { describeError } from '../../utils/errors';
 import { generateId } from '../../utils/records';
-import { requireText, validateEmail } from '../../utils/validation';
+import { normalizeEmail, requireText, validateEmail } from '../../utils/validation';
 
 export function AddInstallerScreen({ navigation }) {
   const { api, queryClient } = useWorkspace();
@@ -23,8 +23,14 @@ export function AddInstallerScreen({ navigation }) {
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   async function addInstaller(values) {
+    const name = values.name.trim();
     try {
-      await api.createInstaller({ id: generateId(), ...values, role });
+      await api.createInstaller({
+        id: generateId(),
+        name,
+        email: normalizeEmail(values.email),
+        role,
+      });
     } catch (error) {
       if (error.code !== 'installer_exists') {
         throw error;
@@ -33,7 +39,7 @@ export function AddInstallerScreen({ navigation }) {
       return;
     }
     queryClient.invalidateQueries();
-    showSuccessToast(`${values.name.trim()} can now sign in by code`);
+    showSuccessToast(`${name} can now sign in by code`);
     allowLeaving();
     navigation.goBack();
   }
