@@ -1,4 +1,4 @@
-import { CONNECTION_LABELS, DEVICE_STATUS_LABELS } from '../constants/labels';
+import { CONNECTION_LABELS, DEVICE_STATUS_LABELS, SYNC_STATE_LABELS } from '../constants/labels';
 import { useServerNow } from '../hooks/useServerNow';
 import { getConnectionState } from '../utils/connection';
 import { getExpiryWarning } from '../utils/expiry';
@@ -29,8 +29,8 @@ export const CONNECTION_STYLES = {
 };
 
 const SYNC_STYLES = {
-  waiting: { tone: 'neutral', icon: CloudUpload, label: 'Waiting to sync' },
-  failed: { tone: 'error', icon: CircleAlert, label: 'Sync failed' },
+  waiting: { tone: 'neutral', icon: CloudUpload },
+  failed: { tone: 'error', icon: CircleAlert },
 };
 
 export function DeviceStatusBadge({ status }) {
@@ -43,7 +43,7 @@ export function ConnectionBadge({ receivedAt }) {
 }
 
 export function SyncBadge({ state }) {
-  return <Badge {...SYNC_STYLES[state]} />;
+  return <Badge {...SYNC_STYLES[state]} label={SYNC_STATE_LABELS[state]} />;
 }
 
 export function ExpiryBadge({ expiresOn }) {

@@ -30,6 +30,8 @@ export const PHOTO_KIND_LABELS = {
   number_plate: 'Number plate',
 };
 
+export const SYNC_STATE_LABELS = { waiting: 'Waiting to sync', failed: 'Sync failed' };
+
 export const ROLE_LABELS = { installer: 'Installer', admin: 'Admin' };
 
 /** The API's field names, as they read inside a sentence. */

@@ -40,7 +40,7 @@ export function CustomerForm({ title, customer, emailHint, onSave, onSaved, onOp
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const [error, setError] = useState(null);
 
-  const [save, isSaving] = useAsyncHandler(
+  const [saveCustomer, isSaving] = useAsyncHandler(
     form.handleSubmit(({ name, mobile, email, company }) => {
       setError(null);
       const fields = {
@@ -49,11 +49,11 @@ export function CustomerForm({ title, customer, emailHint, onSave, onSaved, onOp
         email: normalizeEmail(email),
         company: company.trim() || null,
       };
-      return onSave(fields).then(finish, setError);
+      return onSave(fields).then(closeForm, setError);
     }),
   );
 
-  function finish(saved) {
+  function closeForm(saved) {
     allowLeaving();
     onSaved(saved);
   }
@@ -79,7 +79,7 @@ export function CustomerForm({ title, customer, emailHint, onSave, onSaved, onOp
               action={error.code === 'customer_exists' && { label: 'Open', onPress: openExisting }}
             />
           )}
-          <Button label="Save customer" loading={isSaving} onPress={save} />
+          <Button label="Save customer" loading={isSaving} onPress={saveCustomer} />
         </>
       }
     >
@@ -123,7 +123,7 @@ export function CustomerForm({ title, customer, emailHint, onSave, onSaved, onOp
             autoComplete="off"
             maxLength={120}
             enterKeyHint="done"
-            onSubmitEditing={save}
+            onSubmitEditing={saveCustomer}
           />
         </Card>
       </ScrollContent>

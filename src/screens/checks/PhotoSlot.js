@@ -7,12 +7,11 @@ import { Camera, Trash } from '../../components/icons';
 import { PhotoCapture } from '../../components/PhotoCapture';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
+import { SYNC_STATE_LABELS } from '../../constants/labels';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useWorkspace } from '../../context/workspace';
 import { useColors } from '../../hooks/useColors';
 import { joinDetails } from '../../utils/text';
-
-const SYNC_TEXTS = { waiting: 'Waiting to sync', failed: 'Sync failed' };
 
 export function PhotoSlot({ label, photo, onFile, onDelete }) {
   const colors = useColors();
@@ -38,13 +37,13 @@ export function PhotoSlot({ label, photo, onFile, onDelete }) {
           ]}
           renderTrigger={(open) => (
             <Touchable
-              aria-label={joinDetails(`${label} photo`, SYNC_TEXTS[photo.syncState])}
+              aria-label={joinDetails(`${label} photo`, SYNC_STATE_LABELS[photo.syncState])}
               onPress={open}
               style={styles.filled}
             >
               <Thumbnail attachment={photo} style={styles.thumbnail} />
               <AppText variant="badge" color={FIXED_COLORS.white} centered style={styles.caption}>
-                {SYNC_TEXTS[photo.syncState] ?? label}
+                {SYNC_STATE_LABELS[photo.syncState] ?? label}
               </AppText>
             </Touchable>
           )}

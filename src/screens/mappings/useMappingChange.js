@@ -19,7 +19,7 @@ export function useMappingChange() {
   const { queryClient } = useWorkspace();
   const [state, setState] = useState({ notice: null, checkOutcome: null });
 
-  function finish(notice) {
+  function showOutcome(notice) {
     setState({ notice, checkOutcome: null });
     queryClient.invalidateQueries();
   }
@@ -35,7 +35,7 @@ export function useMappingChange() {
     if (record) {
       onApplied(record);
     }
-    finish(record ? null : NOT_APPLIED_NOTICE);
+    showOutcome(record ? null : NOT_APPLIED_NOTICE);
   }
 
   async function runChange(change, onApplied) {
@@ -45,13 +45,13 @@ export function useMappingChange() {
     } catch (error) {
       await (error.isOutcomeUnknown
         ? checkOutcome(change, onApplied)
-        : finish({ tone: 'error', title: describeError(error) }));
+        : showOutcome({ tone: 'error', title: describeError(error) }));
       return;
     }
     if (record) {
       onApplied(record);
     }
-    finish(null);
+    showOutcome(null);
   }
 
   return { ...state, runChange };
