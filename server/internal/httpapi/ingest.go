@@ -3,16 +3,16 @@ package httpapi
 import (
 	"bytes"
 	"net/http"
+	"sync"
+	"time"
 
 	"trackwright/internal/ingest"
 )
 
+var ingestBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
+
 func (s *Server) ingestSnapshots(w http.ResponseWriter, r *http.Request) error {
-	body, err := s.readIngestBody(r)
-	if err != nil {
-		return err
-	}
-	batch, err := ingest.ParseSnapshots(body, s.Now())
+	batch, err := parseIngestBody(s, r, ingest.ParseSnapshots)
 	if err != nil {
 		return err
 	}
@@ -27,11 +27,7 @@ func (s *Server) ingestSnapshots(w http.ResponseWriter, r *http.Request) error {
 }
 
 func (s *Server) ingestTraccar(w http.ResponseWriter, r *http.Request) error {
-	body, err := s.readIngestBody(r)
-	if err != nil {
-		return err
-	}
-	reports, err := ingest.ParseTraccar(body, s.Now())
+	reports, err := parseIngestBody(s, r, ingest.ParseTraccar)
 	if err != nil {
 		return err
 	}
@@ -45,13 +41,17 @@ func (s *Server) ingestTraccar(w http.ResponseWriter, r *http.Request) error {
 	return nil
 }
 
-func (s *Server) readIngestBody(r *http.Request) ([]byte, error) {
+// parseIngestBody checks the request's key, and reads its body. parse must not retain its input.
+func parseIngestBody[Parsed any](s *Server, r *http.Request, parse func([]byte, time.Time) (Parsed, error)) (Parsed, error) {
+	var zero Parsed
 	if err := s.IngestKeys.Verify(r.Context(), getBearerToken(r)); err != nil {
-		return nil, err
+		return zero, err
 	}
-	body := bytes.NewBuffer(make([]byte, 0, r.ContentLength+bytes.MinRead))
+	body := ingestBuffers.Get().(*bytes.Buffer)
+	defer ingestBuffers.Put(body)
+	body.Reset()
 	if _, err := body.ReadFrom(r.Body); err != nil {
-		return nil, describeBodyError(err, "JSON")
+		return zero, describeBodyError(err, "JSON")
 	}
-	return body.Bytes(), nil
+	return parse(body.Bytes(), s.Now())
 }

@@ -25,7 +25,7 @@ const (
 type requestLimits struct {
 	maxConcurrent int
 	maxBodyBytes  int64
-	// workTimeout ends the request's context.
+	// workTimeout ends the request's context. Zero leaves that to the handler.
 	workTimeout time.Duration
 	// allowsSlowTransfer replaces the HTTP server's read and write timeouts with workTimeout.
 	allowsSlowTransfer bool
@@ -36,7 +36,7 @@ var (
 	publicLimits    = requestLimits{maxConcurrent: 128, maxBodyBytes: 64 << 10, workTimeout: 20 * time.Second}
 	standardLimits  = requestLimits{maxConcurrent: 128, maxBodyBytes: 64 << 10, workTimeout: 20 * time.Second}
 	fileLimits      = requestLimits{maxConcurrent: 64, maxBodyBytes: 11 << 20, workTimeout: 5 * time.Minute, allowsSlowTransfer: true}
-	traccarLimits   = requestLimits{maxConcurrent: 2048, maxBodyBytes: 256 << 10, workTimeout: 20 * time.Second}
+	traccarLimits   = requestLimits{maxConcurrent: 2048, maxBodyBytes: 256 << 10} // The writer times out each batch.
 	snapshotLimits  = requestLimits{maxConcurrent: 32, maxBodyBytes: 4 << 20, workTimeout: 20 * time.Second}
 	handshakeLimits = requestLimits{maxConcurrent: 1024, workTimeout: 20 * time.Second}
 )
@@ -73,9 +73,11 @@ func (s *Server) limitRequests(limits requestLimits) func(http.Handler) http.Han
 			}
 			defer slots.Release()
 
-			ctx, cancel := context.WithTimeout(r.Context(), limits.workTimeout)
-			defer cancel()
-			r = r.WithContext(ctx)
+			if limits.workTimeout > 0 {
+				ctx, cancel := context.WithTimeout(r.Context(), limits.workTimeout)
+				defer cancel()
+				r = r.WithContext(ctx)
+			}
 			if limits.allowsSlowTransfer {
 				controller, deadline := http.NewResponseController(w), time.Now().Add(limits.workTimeout)
 				if err := controller.SetWriteDeadline(deadline); err != nil {

@@ -38,12 +38,14 @@ func (s *Server) streamTelemetry(w http.ResponseWriter, r *http.Request) error {
 		return err
 	}
 	socket := s.upgradeConnection(w, r)
+	if socket == nil {
+		s.Streams.releaseSlot()
+		return nil
+	}
 	// Returning from the handler frees net/http's buffers and its deep stack.
 	go func() {
 		defer s.Streams.releaseSlot()
-		if socket != nil {
-			s.serveSocket(s.Streams.ctx, socket, actor, watched)
-		}
+		s.serveSocket(s.Streams.ctx, socket, actor, watched)
 	}()
 	return nil
 }

@@ -2,6 +2,7 @@ package ingest
 
 import (
 	"context"
+	"sync"
 	"time"
 
 	"github.com/samber/lo"
@@ -13,13 +14,15 @@ import (
 )
 
 const (
+	// One PostgreSQL backend inserts on one core, and idles while its commit is flushed.
+	workerCount        = 3
 	queueCapacity      = 4096
 	maxReportsPerBatch = 4000
 	batchTimeout       = 10 * time.Second
 )
 
-// Writer commits concurrent requests' reports together. A batch is whatever queued up during the
-// previous commit, so it never waits on a timer.
+// Writer commits concurrent requests' reports together. A batch is whatever queued up while every
+// worker was busy, so it never waits on a timer.
 type Writer struct {
 	db    *database.DB
 	queue chan *writeRequest
@@ -79,6 +82,14 @@ func countReports(reports []DeviceReport, unknownIdentifiers map[string]struct{}
 
 // Run commits batches until ctx ends.
 func (w *Writer) Run(ctx context.Context) {
+	var workers sync.WaitGroup
+	for range workerCount {
+		workers.Go(func() { w.runWorker(ctx) })
+	}
+	workers.Wait()
+}
+
+func (w *Writer) runWorker(ctx context.Context) {
 	for {
 		select {
 		case <-ctx.Done():
@@ -95,9 +106,13 @@ func (w *Writer) Run(ctx context.Context) {
 
 func (w *Writer) collectBatch(first *writeRequest) []*writeRequest {
 	batch, reportCount := []*writeRequest{first}, len(first.reports)
-	for reportCount < maxReportsPerBatch && len(w.queue) > 0 {
-		request := <-w.queue
-		batch, reportCount = append(batch, request), reportCount+len(request.reports)
+	for reportCount < maxReportsPerBatch {
+		select {
+		case request := <-w.queue:
+			batch, reportCount = append(batch, request), reportCount+len(request.reports)
+		default:
+			return batch
+		}
 	}
 	return batch
 }
