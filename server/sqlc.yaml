@@ -23,7 +23,6 @@ sql:
             nullable: true
             go_type: { import: time, type: Time, pointer: true }
           - { column: renewals.expires_on, go_type: time.Time }
-          - { column: device_snapshots.snapshot, go_type: trackwright/internal/telemetry.Snapshot }
           - column: '*.end_reason'
             go_type: { import: trackwright/internal/api, type: MappingEndReason, pointer: true }
           - column: devices.unsupported_signals

@@ -12,6 +12,10 @@ import (
 	"trackwright/internal/stockfile"
 )
 
+// minRowsForVacuum is the size from which an import slows searches until its rows are vacuumed.
+// Autovacuum waits until a table has grown by a fifth.
+const minRowsForVacuum = 10_000
+
 func newDeviceCommand() *cobra.Command {
 	return newCommandGroup("device", "Manage devices", newDeviceImportCommand())
 }
@@ -27,6 +31,10 @@ func newDeviceImportCommand() *cobra.Command {
 		fmt.Fprintf(command.OutOrStdout(), "%d added, %d updated, %d unchanged\n", counts.Added, counts.Updated, counts.Unchanged)
 		if isDryRun {
 			fmt.Fprintln(command.OutOrStdout(), "Dry run: nothing was stored.")
+		} else if counts.Added+counts.Updated >= minRowsForVacuum {
+			if err := db.VacuumDevices(command.Context()); err != nil {
+				command.PrintErrln("The import is stored, but VACUUM failed:", err)
+			}
 		}
 		return nil
 	})

@@ -2,27 +2,35 @@ package live
 
 import (
 	"context"
+	"errors"
 	"fmt"
-	"time"
 
-	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
 	"github.com/samber/lo"
+	"golang.org/x/sync/errgroup"
 
 	"trackwright/internal/database"
 	"trackwright/internal/database/dbgen"
 	"trackwright/internal/telemetry"
 )
 
-const devicesPerChunk = 200
+const (
+	devicesPerChunk     = 200
+	maxConcurrentMerges = 3
+)
 
 // ArchiveArgs is the periodic job that bounds the report history.
 type ArchiveArgs struct{}
 
 // Kind implements river.JobArgs.
 func (ArchiveArgs) Kind() string { return "archive_reports" }
+
+type deviceReports struct {
+	DeviceID, DealerID uuid.UUID
+	EncodedReports     [][]byte
+}
 
 // ArchiveReports works an ArchiveArgs job.
 func (s *Service) ArchiveReports(ctx context.Context, _ *river.Job[ArchiveArgs]) error {
@@ -33,7 +41,8 @@ func (s *Service) ArchiveReports(ctx context.Context, _ *river.Job[ArchiveArgs])
 	return s.ArchiveSlot(ctx, slot)
 }
 
-// ArchiveSlot merges one partition's reports into their devices' snapshots, and empties it.
+// ArchiveSlot merges one partition's reports into their devices' snapshots, and empties it. It does
+// nothing unless slot is the expired one.
 func (s *Service) ArchiveSlot(ctx context.Context, slot int) error {
 	partition := fmt.Sprintf("device_reports_%d", slot)
 	return s.DB.WithSystemTx(ctx, func(tx *database.Tx) error {
@@ -41,7 +50,11 @@ func (s *Service) ArchiveSlot(ctx context.Context, slot int) error {
 		if _, err := tx.SQL.Exec(ctx, "LOCK TABLE "+partition+" IN EXCLUSIVE MODE"); err != nil {
 			return err
 		}
-		deviceCount, err := mergePartition(ctx, tx, partition)
+		// If the ring turned before the lock was granted, the partition now holds fresh reports.
+		if expiredSlot, err := tx.GetExpiredReportSlot(ctx); err != nil || expiredSlot != slot {
+			return err
+		}
+		deviceCount, err := s.mergePartition(ctx, tx, partition)
 		if err != nil || deviceCount == 0 {
 			return err
 		}
@@ -51,31 +64,20 @@ func (s *Service) ArchiveSlot(ctx context.Context, slot int) error {
 	})
 }
 
-func mergePartition(ctx context.Context, tx *database.Tx, partition string) (deviceCount int, err error) {
+// mergePartition commits each chunk outside tx, so that no mapping stays locked for the whole job.
+// A report that is merged again after a failure changes nothing.
+func (s *Service) mergePartition(ctx context.Context, tx *database.Tx, partition string) (deviceCount int, err error) {
+	merges, ctx := errgroup.WithContext(ctx)
+	merges.SetLimit(maxConcurrentMerges)
 	afterDeviceID := uuid.Nil
 	for {
 		chunk, err := readChunk(ctx, tx, partition, afterDeviceID)
 		if err != nil || len(chunk) == 0 {
-			return deviceCount, err
+			return deviceCount, errors.Join(merges.Wait(), err)
 		}
-		if err := mergeChunk(ctx, tx, chunk); err != nil {
-			return deviceCount, err
-		}
+		merges.Go(func() error { return mergeChunk(ctx, s.DB.SystemQueries(), chunk) })
 		deviceCount, afterDeviceID = deviceCount+len(chunk), chunk[len(chunk)-1].DeviceID
 	}
-}
-
-type deviceReports struct {
-	DeviceID, DealerID uuid.UUID
-	EncodedReports     [][]byte
-}
-
-// snapshotRecord has the column names that UpsertArchivedSnapshots reads.
-type snapshotRecord struct {
-	DeviceID   uuid.UUID          `json:"device_id"`
-	DealerID   uuid.UUID          `json:"dealer_id"`
-	ReceivedAt time.Time          `json:"received_at"`
-	Snapshot   telemetry.Snapshot `json:"snapshot"`
 }
 
 func readChunk(ctx context.Context, tx *database.Tx, partition string, afterDeviceID uuid.UUID) ([]deviceReports, error) {
@@ -89,31 +91,44 @@ func readChunk(ctx context.Context, tx *database.Tx, partition string, afterDevi
 	return pgx.CollectRows(rows, pgx.RowToStructByPos[deviceReports])
 }
 
-func mergeChunk(ctx context.Context, tx *database.Tx, chunk []deviceReports) error {
-	archived, err := tx.GetArchivedSnapshots(ctx, lo.Map(chunk, func(device deviceReports, _ int) uuid.UUID { return device.DeviceID }))
+func mergeChunk(ctx context.Context, queries *dbgen.Queries, chunk []deviceReports) error {
+	params := dbgen.UpsertArchivedSnapshotsParams{
+		DeviceIds: lo.Map(chunk, func(device deviceReports, _ int) uuid.UUID { return device.DeviceID }),
+		DealerIds: lo.Map(chunk, func(device deviceReports, _ int) uuid.UUID { return device.DealerID }),
+	}
+	archived, err := queries.GetArchivedSnapshots(ctx, params.DeviceIds)
 	if err != nil {
 		return err
 	}
 	archivedByDevice := lo.KeyBy(archived, func(row dbgen.GetArchivedSnapshotsRow) uuid.UUID { return row.DeviceID })
 
-	records := make([]snapshotRecord, len(chunk))
-	for index, device := range chunk {
-		reports, err := lo.MapErr(device.EncodedReports, func(encoded []byte, _ int) (*telemetry.Report, error) {
-			return telemetry.DecodeReport(encoded)
-		})
+	for _, device := range chunk {
+		snapshot, err := mergeReports(archivedByDevice[device.DeviceID].Snapshot, device.EncodedReports)
 		if err != nil {
 			return err
 		}
-		timeline := telemetry.NewTimeline(archivedByDevice[device.DeviceID].Snapshot)
-		timeline.Add(reports...)
-		snapshot := timeline.GetSnapshot()
-		// pgx truncated the report's received_at, and PostgreSQL would round this one.
-		receivedAt := snapshot.ReceivedAt.Truncate(time.Microsecond)
-		records[index] = snapshotRecord{device.DeviceID, device.DealerID, receivedAt, snapshot}
+		encodedSnapshot, err := snapshot.Encode()
+		if err != nil {
+			return err
+		}
+		params.ReceivedTimes = append(params.ReceivedTimes, snapshot.ReceivedAt)
+		params.Snapshots = append(params.Snapshots, encodedSnapshot)
 	}
-	encodedRecords, err := json.Marshal(records)
+	return queries.UpsertArchivedSnapshots(ctx, params)
+}
+
+func mergeReports(encodedSnapshot []byte, encodedReports [][]byte) (telemetry.Snapshot, error) {
+	archived, err := telemetry.DecodeSnapshot(encodedSnapshot)
 	if err != nil {
-		return err
+		return telemetry.Snapshot{}, err
 	}
-	return tx.UpsertArchivedSnapshots(ctx, encodedRecords)
+	reports, err := lo.MapErr(encodedReports, func(encoded []byte, _ int) (*telemetry.Report, error) {
+		return telemetry.DecodeReport(encoded)
+	})
+	if err != nil {
+		return telemetry.Snapshot{}, err
+	}
+	timeline := telemetry.NewTimeline(archived)
+	timeline.Add(reports...)
+	return timeline.GetSnapshot(), nil
 }

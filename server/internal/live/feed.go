@@ -37,7 +37,11 @@ func LoadFeed(ctx context.Context, tx *database.Tx, device dbgen.Device) (*Feed,
 	if err != nil {
 		return nil, err
 	}
-	feed.timeline = telemetry.NewTimeline(lo.FirstOrEmpty(archived).Snapshot)
+	snapshot, err := telemetry.DecodeSnapshot(lo.FirstOrEmpty(archived).Snapshot)
+	if err != nil {
+		return nil, err
+	}
+	feed.timeline = telemetry.NewTimeline(snapshot)
 	feed.timeline.Add(reports...)
 	return feed, nil
 }

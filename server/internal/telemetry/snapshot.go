@@ -5,6 +5,8 @@ import (
 	"maps"
 	"slices"
 	"time"
+
+	"github.com/goccy/go-json"
 )
 
 // maxSnapshotInputs bounds the stored snapshot of a device whose sender keeps inventing input names.
@@ -42,6 +44,17 @@ type Snapshot struct {
 	BatteryVoltage Sample[float64]          `json:"batteryVoltage,omitzero"`
 	GSMSignal      Sample[int]              `json:"gsmSignal,omitzero"`
 	Inputs         map[string]Sample[Input] `json:"inputs,omitempty"`
+}
+
+// Encode returns the snapshot's stored form.
+func (s *Snapshot) Encode() ([]byte, error) { return json.Marshal(s) }
+
+// DecodeSnapshot reads a snapshot's stored form, which is nil for a device that has none.
+func DecodeSnapshot(encoded []byte) (snapshot Snapshot, err error) {
+	if encoded != nil {
+		err = json.Unmarshal(encoded, &snapshot)
+	}
+	return snapshot, err
 }
 
 // Merge applies a report. Of two values with equal times, the one merged later wins.

@@ -1,7 +1,6 @@
 package telemetry_test
 
 import (
-	"encoding/json"
 	"testing"
 	"time"
 
@@ -65,15 +64,17 @@ func TestReportIsReadFromItsStoredForm(t *testing.T) {
 }
 
 func TestSnapshotIsWrittenInItsStoredForm(t *testing.T) {
-	encoded, err := json.Marshal(newTimeline(buildFullReport()).GetSnapshot())
+	snapshot := newTimeline(buildFullReport()).GetSnapshot()
+
+	encoded, err := snapshot.Encode()
 
 	require.NoError(t, err)
 	assert.JSONEq(t, storedSnapshot, string(encoded))
 }
 
 func TestSnapshotIsReadFromItsStoredForm(t *testing.T) {
-	var snapshot telemetry.Snapshot
+	snapshot, err := telemetry.DecodeSnapshot([]byte(storedSnapshot))
 
-	require.NoError(t, json.Unmarshal([]byte(storedSnapshot), &snapshot))
+	require.NoError(t, err)
 	assert.Equal(t, newTimeline(buildFullReport()).GetSnapshot(), snapshot)
 }

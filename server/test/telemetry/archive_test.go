@@ -10,12 +10,11 @@ import (
 
 	"trackwright/internal/api"
 	"trackwright/internal/database"
+	"trackwright/internal/devkit/postgres"
 	"trackwright/internal/live"
 	"trackwright/internal/stock"
 	"trackwright/internal/stockfile"
 )
-
-const slotCount = 5
 
 // archiveAllSlots archives the slots from the oldest to the one that takes writes.
 func (f fixture) archiveAllSlots(t *testing.T) {
@@ -23,8 +22,9 @@ func (f fixture) archiveAllSlots(t *testing.T) {
 	oldestSlot, err := f.server.DB.SystemQueries().GetExpiredReportSlot(t.Context())
 	require.NoError(t, err)
 	service := live.Service{DB: f.server.DB}
-	for offset := range slotCount {
-		require.NoError(t, service.ArchiveSlot(t.Context(), (oldestSlot+offset)%slotCount))
+	for offset := range postgres.ReportSlotCount {
+		require.NoError(t, postgres.ExpireReportSlot(t.Context(), f.server.DB, (oldestSlot+offset)%postgres.ReportSlotCount))
+		require.NoError(t, service.ArchiveReports(t.Context(), nil))
 	}
 }
 
@@ -127,6 +127,18 @@ func TestArchiveJobKeepsRecentReports(t *testing.T) {
 	f.sendKeyTurn()
 
 	require.NoError(t, (&live.Service{DB: f.server.DB}).ArchiveReports(t.Context(), nil))
+
+	assert.Equal(t, 2, f.countStoredReports())
+}
+
+func TestArchivingSkipsASlotThatHasStartedToTakeWrites(t *testing.T) {
+	t.Parallel()
+	const slot = 2
+	f := newFixture(t)
+	require.NoError(t, postgres.PinReportSlot(t.Context(), f.server.DB, slot))
+	f.sendKeyTurn()
+
+	require.NoError(t, (&live.Service{DB: f.server.DB}).ArchiveSlot(t.Context(), slot))
 
 	assert.Equal(t, 2, f.countStoredReports())
 }

@@ -28,9 +28,11 @@ CREATE INDEX devices_reversed_registration ON devices (dealer_id, reversed_regis
 
 -- Serials and tracker ids share one namespace across all dealers.
 CREATE TABLE device_identifiers (
-    identifier text COLLATE "C" PRIMARY KEY,
+    identifier text COLLATE "C" NOT NULL,
     dealer_id uuid NOT NULL,
     device_id uuid NOT NULL,
+    -- Ingestion looks up every report here, and reads only the index.
+    PRIMARY KEY (identifier) INCLUDE (dealer_id, device_id),
     FOREIGN KEY (dealer_id, device_id) REFERENCES devices
 );
 

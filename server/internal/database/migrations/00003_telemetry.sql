@@ -34,7 +34,7 @@ CREATE TABLE device_snapshots (
     device_id uuid PRIMARY KEY,
     dealer_id uuid NOT NULL,
     received_at timestamptz NOT NULL,
-    snapshot jsonb NOT NULL,
+    snapshot bytea NOT NULL,
     FOREIGN KEY (dealer_id, device_id) REFERENCES devices
 ) WITH (fillfactor = 50);
 

@@ -1,9 +1,8 @@
 -- name: CountDevices :one
-SELECT count(*) FILTER (WHERE status = 'unassigned')::integer AS unassigned,
-    count(*) FILTER (WHERE status = 'installed')::integer AS installed,
-    count(*) FILTER (WHERE status = 'in_service')::integer AS in_service,
-    count(*) FILTER (WHERE status = 'retired')::integer AS retired
-FROM devices;
+SELECT (SELECT count(*) FROM devices WHERE status = 'unassigned')::integer AS unassigned,
+    (SELECT count(*) FROM devices WHERE status = 'installed')::integer AS installed,
+    (SELECT count(*) FROM devices WHERE status = 'in_service')::integer AS in_service,
+    (SELECT count(*) FROM devices WHERE status = 'retired')::integer AS retired;
 
 -- name: CountAttentionItems :one
 SELECT

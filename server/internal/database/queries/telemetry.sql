@@ -31,13 +31,13 @@ ORDER BY sequence;
 SELECT device_id, snapshot FROM device_snapshots WHERE device_id = ANY(@device_ids::uuid[]);
 
 -- name: GetExpiredReportSlot :one
-SELECT get_report_slot(now() + interval '6 minutes')::integer;
+SELECT get_report_slot(statement_timestamp() + interval '6 minutes')::integer;
 
 -- name: UpsertArchivedSnapshots :exec
 WITH stored AS (
     INSERT INTO device_snapshots (device_id, dealer_id, received_at, snapshot)
-    SELECT device_id, dealer_id, received_at, snapshot
-    FROM jsonb_populate_recordset(NULL::device_snapshots, @snapshots::jsonb)
+    SELECT unnest(@device_ids::uuid[]), unnest(@dealer_ids::uuid[]),
+        unnest(@received_times::timestamptz[]), unnest(@snapshots::bytea[])
     ON CONFLICT (device_id) DO UPDATE
     SET received_at = excluded.received_at, snapshot = excluded.snapshot
     RETURNING dealer_id, device_id, received_at
