@@ -8,6 +8,7 @@ import (
 	"github.com/riverqueue/river"
 
 	"trackwright/internal/auth"
+	"trackwright/internal/device"
 	"trackwright/internal/document"
 	"trackwright/internal/live"
 )
@@ -26,6 +27,7 @@ func (a *App) newJobClient() (*river.Client[pgx.Tx], error) {
 	addMailWorker(workers, a.server.Documents.MailDigest)
 	addMailWorker(workers, a.server.InstallChecks.MailCertificate)
 	river.AddWorker(workers, river.WorkFunc(a.server.Auth.DeleteExpiredCredentials))
+	river.AddWorker(workers, river.WorkFunc(a.server.Devices.RefreshContacts))
 	river.AddWorker(workers, river.WorkFunc(a.server.Documents.SweepRenewals))
 	river.AddWorker(workers, river.WorkFunc(a.server.Live.ArchiveReports))
 	river.AddWorker(workers, river.WorkFunc(a.files.SweepFile))
@@ -41,6 +43,7 @@ func (a *App) newJobClient() (*river.Client[pgx.Tx], error) {
 		RescueStuckJobsAfter: jobTimeout + time.Minute,
 		PeriodicJobs: []*river.PeriodicJob{
 			newPeriodicJob(time.Minute, live.ArchiveArgs{}),
+			newPeriodicJob(time.Minute, device.RefreshContactsArgs{}),
 			newPeriodicJob(time.Hour, document.SweepArgs{}),
 			newPeriodicJob(time.Hour, auth.CleanupArgs{}),
 		},

@@ -3,7 +3,6 @@ package device
 import (
 	"context"
 	"regexp"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -16,9 +15,6 @@ import (
 	"trackwright/internal/page"
 	"trackwright/internal/serial"
 )
-
-// SilenceThreshold is how long an installed device can go without a report before it needs attention.
-const SilenceThreshold = 24 * time.Hour
 
 var lastDigitsPattern = regexp.MustCompile(`^[0-9]{4,}$`)
 
@@ -101,7 +97,7 @@ func (s *Service) listAttentionKeys(
 		}), err
 	}
 	rows, err := tx.ListSilentDevices(ctx, dbgen.ListSilentDevicesParams{
-		SilentSince: s.Now().Add(-SilenceThreshold),
+		SilentSince: s.getSilenceStart(),
 		BeforeTime:  request.BeforeTime(), BeforeID: request.After.ID, RowLimit: request.RowLimit(),
 	})
 	return lo.Map(rows, func(row dbgen.ListSilentDevicesRow, _ int) page.Key {

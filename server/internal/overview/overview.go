@@ -11,7 +11,6 @@ import (
 	"trackwright/internal/clock"
 	"trackwright/internal/customer"
 	"trackwright/internal/database"
-	"trackwright/internal/database/dbgen"
 	"trackwright/internal/dealer"
 	"trackwright/internal/device"
 	"trackwright/internal/document"
@@ -42,9 +41,11 @@ func (s *Service) GetSummary(ctx context.Context, actor identity.Actor, viewerDa
 		if err != nil {
 			return api.Summary{}, err
 		}
-		counts, err := tx.CountAttentionItems(ctx, dbgen.CountAttentionItemsParams{
-			SilentSince: s.Now().Add(-device.SilenceThreshold), DueBy: document.GetDueDate(today),
-		})
+		counts, err := tx.CountAttentionItems(ctx, document.GetDueDate(today))
+		if err != nil {
+			return api.Summary{}, err
+		}
+		silentCount, err := s.Devices.CountSilent(ctx, tx)
 		if err != nil {
 			return api.Summary{}, err
 		}
@@ -61,7 +62,7 @@ func (s *Service) GetSummary(ctx context.Context, actor identity.Actor, viewerDa
 				Unassigned: devices.Unassigned, Installed: devices.Installed, InService: devices.InService, Retired: devices.Retired,
 			},
 			CustomerCount: counts.CustomerCount, UncheckedCount: counts.UncheckedCount,
-			SilentCount: counts.SilentCount, RenewalCount: counts.RenewalCount,
+			SilentCount: silentCount, RenewalCount: counts.RenewalCount,
 			NewestUncheckedRegistration: lo.EmptyableToPtr(newestUnchecked),
 			OldestTicketOpenedAt:        lo.EmptyableToPtr(oldestTicketTime),
 		}, nil

@@ -5,8 +5,12 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"trackwright/internal/api"
+	"trackwright/internal/database"
+	"trackwright/internal/database/dbgen"
+	"trackwright/internal/device"
 	"trackwright/internal/devkit/testserver"
 )
 
@@ -71,6 +75,22 @@ func TestSummaryCountsSilentDevices(t *testing.T) {
 	f.sendHealthyReport(reporting.DeviceSerial, true)
 
 	assert.Equal(t, 1, f.getSummary().SilentCount)
+}
+
+func TestDeviceOverTheRecheckLimitLeavesTheSilentCountAfterTheRefreshJob(t *testing.T) {
+	f := newFixture(t)
+	f.createMapping()
+	reporting := f.createMapping()
+	f.server.Clock.Advance(day)
+	f.sendHealthyReport(reporting.DeviceSerial, true)
+
+	f.runJob(device.RefreshContactsArgs{})
+
+	silentCount, err := database.ReadAsDealer(t.Context(), f.server.DB, f.AdminSession.Dealer.ID, func(tx *database.Tx) (int, error) {
+		return tx.CountSilentDevices(t.Context(), dbgen.CountSilentDevicesParams{SilentSince: f.server.Clock.Now().Add(-day), RecheckLimit: 0})
+	})
+	require.NoError(t, err)
+	assert.Equal(t, 1, silentCount)
 }
 
 func TestSummaryDatesTheOldestOpenTicket(t *testing.T) {

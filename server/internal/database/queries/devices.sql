@@ -61,6 +61,24 @@ WHERE m.ended_at IS NULL AND m.contact_lower_bound < @silent_since
     AND (m.contact_lower_bound, m.device_id) < (@before_time::timestamptz, @before_id::uuid)
 ORDER BY m.contact_lower_bound DESC, m.device_id DESC LIMIT @row_limit::integer;
 
+-- name: CountSilentDevices :one
+WITH candidates AS NOT MATERIALIZED (
+    SELECT m.device_id, m.contact_lower_bound FROM mappings m
+    WHERE m.ended_at IS NULL AND m.contact_lower_bound < @silent_since
+), newest AS (
+    SELECT device_id FROM candidates ORDER BY contact_lower_bound DESC LIMIT @recheck_limit::integer
+)
+SELECT ((SELECT count(*) FROM candidates) - count(*))::integer AS silent_count FROM newest
+WHERE EXISTS (
+    SELECT 1 FROM device_contacts c
+    WHERE c.device_id = newest.device_id AND c.received_at >= @silent_since);
+
+-- name: RaiseContactLowerBounds :exec
+UPDATE mappings m
+SET contact_lower_bound = (SELECT max(c.received_at) FROM device_contacts c WHERE c.device_id = m.device_id)
+WHERE m.ended_at IS NULL AND m.contact_lower_bound < @silent_since AND EXISTS (
+    SELECT 1 FROM device_contacts c WHERE c.device_id = m.device_id AND c.received_at >= @silent_since);
+
 -- name: SetDeviceStatus :exec
 UPDATE devices SET status = $2, registration = $3 WHERE id = $1;
 

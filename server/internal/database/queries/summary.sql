@@ -9,11 +9,6 @@ SELECT
     (SELECT count(*) FROM customers c WHERE c.deleted_at IS NULL)::integer AS customer_count,
     (SELECT count(*) FROM mappings m WHERE m.ended_at IS NULL AND NOT m.install_check_passed)::integer
         AS unchecked_count,
-    (SELECT count(*) FROM mappings m
-        WHERE m.ended_at IS NULL AND m.contact_lower_bound < @silent_since AND NOT EXISTS (
-            SELECT 1 FROM device_contacts c
-            WHERE c.device_id = m.device_id AND c.received_at >= @silent_since))::integer
-        AS silent_count,
     (SELECT count(*) FROM vehicle_documents d
         WHERE d.raises_reminders AND d.expires_on <= @due_by::date)::integer AS renewal_count;
 
