@@ -149,6 +149,23 @@ test('an install photo is uploaded', async ({ app, page }) => {
   expect(await (await upload).json()).toMatchObject({ kind: 'wiring', mime: 'image/jpeg' });
 });
 
+test('a photo that is deleted during its upload stays deleted', async ({ app, page }) => {
+  await passCheck(app);
+  await expect(app.getControl('Add wiring photo')).toBeVisible();
+  const heldRoutes = [];
+  await app.interceptRequests('/mappings/*/photos', (route) =>
+    route.request().method() === 'POST' ? heldRoutes.push(route) : route.continue(),
+  );
+  await app.tapControls('Add wiring photo', 'Take photo', 'Wiring photo', 'Delete photo');
+  await app.confirmDialog('Delete');
+
+  const deletion = page.waitForResponse((response) => response.request().method() === 'DELETE');
+  await heldRoutes[0].continue();
+
+  expect((await deletion).status()).toBe(204);
+  await expect(app.getControl('Add wiring photo')).toBeVisible();
+});
+
 test('"Add another" keeps the customer, make, model and type', async ({ app }) => {
   await passCheck(app);
   await app.setOffline(true);

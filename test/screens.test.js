@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import {
   advanceSeconds,
@@ -109,6 +109,18 @@ test('a form says so and stays open when the queue cannot be written', async () 
 
   expect(screen.getByText(/can't be saved on the phone/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Hilltop Dairy')).toBeOnTheScreen();
+});
+
+test("a field's error is spoken by the screen reader", async () => {
+  await renderApp();
+  await fillNewCustomer();
+  fireEvent.changeText(screen.getByLabelText('Name'), '');
+
+  await pressText('Save customer');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "Name: Enter the customer's name",
+  );
 });
 
 test('a double tap saves once', async () => {

@@ -5,7 +5,7 @@ export function createDevicesApi(client) {
     /** @returns {Promise<Schemas['DeviceList']>} */
     listDevices: (params) => client.get('/devices', { params }),
     /** @returns {Promise<Schemas['Device']>} */
-    getDevice: (serial) => client.get(`/devices/${serial}`),
+    getDevice: (serial, options) => client.get(`/devices/${serial}`, options),
     /** @returns {Promise<Schemas['Device']>} */
     createDevice: (device) => client.post('/devices', device),
     /** @returns {Promise<Schemas['Device']>} */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { FONTS, RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -46,6 +47,7 @@ export function FormField({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control: form.control, name, rules: { validate } });
+  useAnnouncement(error && `${label}: ${error.message}`);
   const nextKeyProps = nextField && {
     enterKeyHint: 'next',
     submitBehavior: 'submit',
@@ -72,12 +74,7 @@ export function FormField({
       />
       {action && <IconButton {...action} color={colors.text} style={styles.action} />}
       {(error || hint) && (
-        <AppText
-          variant="caption"
-          aria-live="polite"
-          color={error && colors.error}
-          style={styles.message}
-        >
+        <AppText variant="caption" color={error && colors.error} style={styles.message}>
           {error?.message ?? hint}
         </AppText>
       )}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useToneColors } from '../hooks/useColors';
 import { AppText } from './AppText';
 import { ChevronRight, CircleAlert, CircleCheck, Info, TriangleAlert } from './icons';
@@ -25,11 +26,11 @@ export function Notice({
 }) {
   const { foreground, background } = useToneColors(tone);
   const Container = onPress ? Touchable : View;
+  useAnnouncement(title);
 
   return (
     <Container
       {...(onPress ? { onPress } : { role: 'alert' })}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: background }]}
     >
       <Icon size={24} color={foreground} />

@@ -104,6 +104,11 @@ export function cacheSyncedRecord(queryClient, { type, recordId, payload }, reco
         items: [...(list?.items ?? []).filter(({ kind }) => kind !== record.kind), record],
       }));
       break;
+    case 'deleteInstallPhoto':
+      queryClient.setQueryData(getPhotosQueryKey(payload.mappingId), (list) => ({
+        items: (list?.items ?? []).filter(({ id }) => id !== recordId),
+      }));
+      break;
     default:
       queryClient.setQueryData(getRecordQueryKey(VEHICLES, payload.vehicleId), (vehicle) => {
         const others = vehicle?.documents.filter(

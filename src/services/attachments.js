@@ -12,7 +12,7 @@ export function createAttachments({ apiUrl, getToken, ownerKey, files }) {
     const headers = { Authorization: `Bearer ${getToken()}` };
     return files
       .downloadFile({ url: apiUrl + path, headers, fileName })
-      .catch(rejectWith('offline'));
+      .catch(rejectWith('download_failed'));
   }
 
   return {

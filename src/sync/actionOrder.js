@@ -88,12 +88,12 @@ function supersedeActions(related, action) {
     const display = { ...refused.display, ...action.display };
     return [{ ...refused, payload, display, attempts: 0, failure: null }];
   }
-  if (refused.type !== 'createDocument') {
+  if (!isCreate(refused)) {
     return [action];
   }
-  // The server never had the document, so there is nothing of it to delete or replace.
+  // The server never had the file, so there is nothing of it to delete or replace.
   const { replacesDocumentId } = refused.payload;
-  return action.type === 'deleteDocument'
+  return action.type.startsWith('delete')
     ? []
     : [{ ...action, payload: { ...action.payload, replacesDocumentId } }];
 }

@@ -86,10 +86,11 @@ export function applyDocumentActions(documents, actions, vehicleId) {
 
 export function applyPhotoActions(photos, actions, mappingId) {
   const ownActions = actions.filter((action) => action.payload.mappingId === mappingId);
-  return applyActions(photos, ownActions, (records, { recordId, payload, file }) =>
-    addRecord(
-      records.filter(({ kind }) => kind !== payload.kind),
-      { id: recordId, ...payload, mime: file.mime, localFile: file },
-    ),
-  );
+  return applyActions(photos, ownActions, (records, { type, recordId, payload, file }) => {
+    if (type === 'deleteInstallPhoto') {
+      return records.filter(({ id }) => id !== recordId);
+    }
+    const others = records.filter(({ kind }) => kind !== payload.kind);
+    return addRecord(others, { id: recordId, ...payload, mime: file.mime, localFile: file });
+  });
 }

@@ -20,6 +20,8 @@ export async function sendAction({ api, files }, action, onProgress) {
       return api.deleteDocument(recordId);
     case 'createInstallPhoto':
       return api.createInstallPhoto(await buildUploadFields(files, action), onProgress);
+    case 'deleteInstallPhoto':
+      return api.deleteInstallPhoto(recordId);
     default:
       throw new Error(`Unknown pending action type "${action.type}".`);
   }

@@ -48,6 +48,7 @@ const MESSAGES = {
   last_admin: 'Your dealer needs one active admin. Make someone else an admin first.',
   too_large: 'This file is too large. The limit is 10 MB.',
   unsupported_file_type: 'This file is not a JPEG, PNG or PDF.',
+  download_failed: "The file couldn't be downloaded. Check your signal, or try again later.",
   file_unreadable: "This file can't be read. Choose it again.",
   storage_failed: "This can't be saved on the phone. Free some storage and try again.",
 };

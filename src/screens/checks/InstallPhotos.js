@@ -12,7 +12,7 @@ import { generateId } from '../../utils/records';
 import { PhotoSlot } from './PhotoSlot';
 
 export function InstallPhotos({ mappingId, registration }) {
-  const { api, queryClient, queue } = useWorkspace();
+  const { api, queue } = useWorkspace();
   const confirm = useConfirm();
   const actions = usePendingActions();
   const { data } = useQuery({
@@ -20,9 +20,6 @@ export function InstallPhotos({ mappingId, registration }) {
     queryFn: () => api.listInstallPhotos(mappingId),
   });
   const photos = applyPhotoActions(data?.items ?? [], actions, mappingId);
-
-  const discardUpload = (photo) =>
-    queue.discard(actions.find((action) => action.recordId === photo.id));
 
   async function savePhoto(kind, file, previous) {
     await queue.enqueue({
@@ -34,21 +31,23 @@ export function InstallPhotos({ mappingId, registration }) {
     });
     // A retry of the earlier upload would otherwise replace this photo.
     if (previous?.isLocal) {
-      await discardUpload(previous);
+      await queue.discard(actions.find((action) => action.recordId === previous.id));
     }
   }
 
-  async function deletePhoto(photo) {
-    const title = `Delete the ${PHOTO_KIND_LABELS[photo.kind].toLowerCase()} photo?`;
-    if (
-      await confirm({
-        title,
-        message: `It will no longer be on the certificate for ${registration}.`,
-        confirmLabel: 'Delete',
-      })
-    ) {
-      await (photo.isLocal ? discardUpload(photo) : api.deleteInstallPhoto(photo.id));
-      await queryClient.invalidateQueries({ queryKey: getPhotosQueryKey(mappingId) });
+  async function deletePhoto({ id, kind }) {
+    const isConfirmed = await confirm({
+      title: `Delete the ${PHOTO_KIND_LABELS[kind].toLowerCase()} photo?`,
+      message: `It will no longer be on the certificate for ${registration}.`,
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed) {
+      await queue.enqueue({
+        type: 'deleteInstallPhoto',
+        recordId: id,
+        payload: { mappingId, kind },
+        display: { subject: registration, kind },
+      });
     }
   }
 

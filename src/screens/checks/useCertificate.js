@@ -15,7 +15,7 @@ export function useCertificate(check) {
   );
 
   async function confirmMissingPhoto(confirmLabel) {
-    const message = "It won't be on the certificate until it has synced.";
+    const message = "The certificate won't show your latest photo change until it has synced.";
     return (
       !hasPendingPhoto ||
       confirm({ title: 'A photo is still uploading', message, confirmLabel, cancelLabel: 'Wait' })

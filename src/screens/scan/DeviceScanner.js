@@ -6,6 +6,8 @@ import { DEVICES } from '../../queries/resources';
 import { ignoreNotFound } from '../../utils/errors';
 import { SerialScanner } from './SerialScanner';
 
+// The installer is holding the phone at a label, and a cached device can serve instead.
+const LOOKUP_TIMEOUT_MS = 6000;
 const NOT_CACHED_NOTICE = {
   tone: 'warning',
   icon: CloudOff,
@@ -16,7 +18,9 @@ const NOT_CACHED_NOTICE = {
 /** Resolves to the first candidate that the dealer owns, or null. */
 async function fetchFirstOwnedDevice(api, candidates) {
   for (const serial of candidates) {
-    const device = await api.getDevice(serial).catch(ignoreNotFound);
+    const device = await api
+      .getDevice(serial, { timeout: LOOKUP_TIMEOUT_MS })
+      .catch(ignoreNotFound);
     if (device) {
       return device;
     }

@@ -31,6 +31,8 @@ export function describeAction({ type, payload, display }) {
       return { icon: CalendarClock, title: `${documentLabel} expiry`, noun: 'date' };
     case 'deleteDocument':
       return { icon: Trash, title: `Delete ${documentLabel.toLowerCase()}`, noun: 'change' };
+    case 'deleteInstallPhoto':
+      return { icon: Trash, title: 'Delete install photo', noun: 'change' };
     default:
       return { icon: Camera, title: `${PHOTO_KIND_LABELS[display.kind]} photo`, noun: 'photo' };
   }

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has a screen reader speak `text` whenever it changes, since iOS has no live regions. */
+export function useAnnouncement(text) {
+  useEffect(() => {
+    if (text) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+}
