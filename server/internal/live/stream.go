@@ -2,7 +2,6 @@ package live
 
 import (
 	"context"
-	"math/rand/v2"
 	"time"
 
 	"github.com/samber/lo"
@@ -16,11 +15,7 @@ import (
 	"trackwright/internal/pubsub"
 )
 
-const (
-	heartbeatInterval = 15 * time.Second
-	// heartbeatJitter spreads the queries of sockets that open together, as they do after a restart.
-	heartbeatJitter = 5 * time.Second
-)
+const heartbeatInterval = 15 * time.Second
 
 // Stream calls send with the device's snapshot now, after each report and every 15 s. It returns
 // when ctx ends, the actor's session ends or send fails. While send blocks, reports coalesce.
@@ -30,7 +25,7 @@ func (s *Service) Stream(ctx context.Context, actor identity.Actor, watched api.
 	changes, unsubscribeChanges := s.Hub.Subscribe(pubsub.DeviceTopic(watched.ID), pubsub.InstallerTopic(actor.InstallerID))
 	defer unsubscribeChanges()
 	// A ticker would fire twice in quick succession after a slow send, which compact forbids.
-	heartbeat := time.NewTimer(heartbeatInterval - rand.N(heartbeatJitter))
+	heartbeat := time.NewTimer(heartbeatInterval)
 	defer heartbeat.Stop()
 
 	// A session that ended after the handshake and before the subscription sends no signal.
