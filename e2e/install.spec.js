@@ -57,7 +57,7 @@ test('a whole install runs from sign-in to a passed check', async ({ app }) => {
   });
 });
 
-test('an install for an existing customer takes at most 8 taps', async ({ app }) => {
+test('an install for an existing customer takes 6 taps', async ({ app }) => {
   const device = buildDevice();
   await app.signIn(
     (await createDealer({ devices: [device], customers: [buildCustomer()] })).installer,
@@ -70,7 +70,7 @@ test('an install for an existing customer takes at most 8 taps', async ({ app })
   await app.tapControls('Truck', 'Next: documents', 'Save', 'Install check');
 
   await expect(app.getText('Install check passed')).toBeVisible();
-  expect(app.tapCount).toBeLessThanOrEqual(8);
+  expect(app.tapCount).toBe(6);
 });
 
 test('the badge goes Stale when the tracker stops reporting', async ({ app }) => {

@@ -13,7 +13,7 @@ export function resolveApiUrl({ configuredUrl, metroHostUri, isDevelopment }) {
     return `http://${metroHostUri.replace(/:\d+$/, '')}:${DEV_SERVER_PORT}`;
   }
   if (!isDevelopment && !configuredUrl?.startsWith('https://')) {
-    throw new Error(`A release build needs an https API_URL, and got "${configuredUrl}".`);
+    throw new Error(`A release build needs an https API_URL, not "${configuredUrl}".`);
   }
   return configuredUrl.replace(/\/+$/, '');
 }

@@ -84,7 +84,7 @@ func (d *deployment) createDealer() (dealerID string) {
 }
 
 func buildInstallerCreateArgs(dealerID, email, role string) []string {
-	return []string{"installer", "create", "--dealer", dealerID, "--email", email, "--name", "Asha Rao", "--role", role, "--password-stdin"}
+	return []string{"installer", "create", "--dealer", dealerID, "--email", email, "--name", "Workshop Admin", "--role", role, "--password-stdin"}
 }
 
 func (d *deployment) createAdmin(dealerID string) (installerID string) {
