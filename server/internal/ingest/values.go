@@ -16,9 +16,8 @@ import (
 )
 
 const (
-	maxIdentifierLength = 32
-	maxInputNameBytes   = 64
-	maxInputCount       = 64
+	maxInputNameBytes = 64
+	maxInputCount     = 64
 	// maxMagnitude keeps later arithmetic and conversions to int from overflowing.
 	maxMagnitude = 1e15
 )
@@ -121,8 +120,5 @@ func parseReceivedTime(value gjson.Result) (parsed time.Time, ok bool) {
 // parseIdentifier returns false for text that no device can have as its serial or tracker id.
 func parseIdentifier(value gjson.Result) (identifier string, ok bool) {
 	identifier = serial.Normalize(value.String())
-	hasOtherCharacter := strings.ContainsFunc(identifier, func(character rune) bool {
-		return (character < '0' || character > '9') && (character < 'A' || character > 'Z')
-	})
-	return identifier, identifier != "" && len(identifier) <= maxIdentifierLength && !hasOtherCharacter
+	return identifier, serial.IsIdentifier(identifier)
 }

@@ -12,6 +12,9 @@ const (
 	MaxLength = 20
 )
 
+// MaxIdentifierLength is the length limit of a normalized serial or tracker id, in characters.
+const MaxIdentifierLength = 32
+
 // Normalize returns text in upper case, without spaces or dashes. It does not allocate when text
 // is already normalized.
 func Normalize(text string) string {
@@ -20,7 +23,13 @@ func Normalize(text string) string {
 
 // IsValid reports whether normalized has MinLength to MaxLength characters, all in A–Z or 0–9.
 func IsValid(normalized string) bool {
-	if len(normalized) < MinLength || len(normalized) > MaxLength {
+	return len(normalized) >= MinLength && len(normalized) <= MaxLength && IsIdentifier(normalized)
+}
+
+// IsIdentifier reports whether normalized can be a serial or a tracker id: 1 to MaxIdentifierLength
+// characters, all in A–Z or 0–9.
+func IsIdentifier(normalized string) bool {
+	if normalized == "" || len(normalized) > MaxIdentifierLength {
 		return false
 	}
 	for _, character := range normalized {

@@ -15,7 +15,6 @@ import (
 const maxModelLength = 60
 
 var (
-	identifierPattern   = regexp.MustCompile(`^[A-Z0-9]{1,32}$`)
 	scientificPattern   = regexp.MustCompile(`^\d+([.,]\d+)?[Ee]\+?\d+$`)
 	formulaErrorPattern = regexp.MustCompile(`^#(N/A|[A-Z/0]+[!?])$`)
 	// roundedNumberPattern matches a number such as 3.56307E+14 after its conversion back to digits.
@@ -42,12 +41,12 @@ func parseTrackerID(cell, deviceSerial string) (string, error) {
 	switch {
 	case normalized == "" || normalized == deviceSerial:
 		return "", nil
-	case identifierPattern.MatchString(normalized):
+	case serial.IsIdentifier(normalized):
 		return normalized, nil
 	case scientificPattern.MatchString(cell):
 		return "", newLostDigitsError("tracker id", cell)
 	default:
-		return "", fmt.Errorf("tracker id %.40q must be 1 to 32 letters and digits", cell)
+		return "", fmt.Errorf("tracker id %.40q must be 1 to %d letters and digits", cell, serial.MaxIdentifierLength)
 	}
 }
 

@@ -168,7 +168,7 @@ func formatNumberCell(value float64, displayed string) string {
 		return strconv.FormatFloat(value, 'E', -1, 64)
 	}
 	normalized := serial.Normalize(displayed)
-	if strings.HasSuffix(normalized, digits) && identifierPattern.MatchString(normalized) {
+	if strings.HasSuffix(normalized, digits) && serial.IsIdentifier(normalized) {
 		return displayed
 	}
 	return digits
