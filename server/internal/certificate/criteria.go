@@ -5,6 +5,8 @@ import (
 	"strings"
 	"time"
 
+	"github.com/samber/lo"
+
 	"trackwright/internal/api"
 )
 
@@ -80,7 +82,7 @@ func formatMeasuredValue(signal api.Signal, location *time.Location) string {
 	case signal.Value == nil:
 		return "Not reported"
 	default:
-		return strings.TrimSpace(*signal.Value + " " + getText(signal.Unit))
+		return strings.TrimSpace(*signal.Value + " " + lo.FromPtr(signal.Unit))
 	}
 }
 

@@ -7,6 +7,8 @@ import (
 	"time"
 	"unicode"
 
+	"github.com/samber/lo"
+
 	"trackwright/internal/api"
 )
 
@@ -42,7 +44,7 @@ func buildCards(check api.InstallCheck, location *time.Location) []card {
 	return []card{
 		{"Customer", []field{
 			{"Name", facts.CustomerName},
-			{"Company", getText(facts.CustomerCompany)},
+			{"Company", lo.FromPtr(facts.CustomerCompany)},
 		}},
 		{"Tracking device", []field{
 			{"Serial", facts.DeviceSerial},
@@ -51,8 +53,8 @@ func buildCards(check api.InstallCheck, location *time.Location) []card {
 		{"Vehicle", []field{
 			{"Model", facts.Make + " " + facts.Model},
 			{"Type, year", fmt.Sprintf("%s, %d", vehicleTypeLabels[facts.VehicleType], facts.Year)},
-			{"Chassis no.", getText(facts.ChassisNo)},
-			{"Engine no.", getText(facts.EngineNo)},
+			{"Chassis no.", lo.FromPtr(facts.ChassisNo)},
+			{"Engine no.", lo.FromPtr(facts.EngineNo)},
 		}},
 		{"Installation", []field{
 			{"Installer", facts.InstallerName},
@@ -124,11 +126,4 @@ func formatPosition(position *api.Position) string {
 		return "Not recorded"
 	}
 	return fmt.Sprintf("%.5f, %.5f", position.Lat, position.Lon)
-}
-
-func getText(optional *string) string {
-	if optional == nil {
-		return ""
-	}
-	return *optional
 }

@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	// maxPhotoPixels admits the 8192 × 6144 output of a "50-megapixel" camera.
+	// maxPhotoPixels is just over the upload limit. Decoding a photo of this size takes about 300 MB.
 	maxPhotoPixels = 8192 * 6144
 	// thumbnailSize, in pixels, gives over 300 dpi in a photo frame.
 	thumbnailSize    = 800
@@ -34,9 +34,6 @@ var photoKinds = []struct {
 	{api.PhotoKindWiring, "Wiring"},
 	{api.PhotoKindNumberPlate, "Number plate"},
 }
-
-// decodeSemaphore bounds memory across renders: one photo of maxPhotoPixels takes about 300 MB.
-var decodeSemaphore = make(chan struct{}, 2)
 
 type thumbnail struct {
 	caption string
@@ -73,8 +70,6 @@ func downscalePhoto(content []byte) ([]byte, error) {
 		return nil, fmt.Errorf("photo of %d × %d exceeds %d pixels", config.Width, config.Height, maxPhotoPixels)
 	}
 
-	decodeSemaphore <- struct{}{}
-	defer func() { <-decodeSemaphore }()
 	original, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
 	if err != nil {
 		return nil, err
