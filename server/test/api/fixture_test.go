@@ -108,6 +108,8 @@ func (f fixture) waitForJobs(args river.JobArgs) {
 // runScheduledJobs skips the delay of the queued jobs of that kind, and waits for them.
 func (f fixture) runScheduledJobs(args river.JobArgs) {
 	f.t.Helper()
+	// The UPDATE would miss a job that is running, whose retry would then keep its delay.
+	f.waitForJobs(args)
 	queryColumn[int64](f, `
 		UPDATE river_job SET state = 'available', scheduled_at = now()
 		WHERE kind = $1 AND state IN ('available', 'scheduled', 'retryable') RETURNING id`, args.Kind())

@@ -111,9 +111,11 @@ func TestDeviceReadDuringARemovalKeepsItsMapping(t *testing.T) {
 			actual, err = apiclient.Call[api.Device](f.API, http.MethodGet, "/devices/"+mapping.DeviceSerial, nil)
 			return err
 		})
+		// A start-up job can wait for the same lock, so the read is identified by its query.
 		f.waitUntil("the read waits for the lock", func() bool {
 			return len(queryColumn[int](f, `
-				SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'`)) > 0
+				SELECT pid FROM pg_stat_activity
+				WHERE datname = current_database() AND wait_event = 'relation' AND query LIKE '-- name: ListOpenMappings %'`)) > 0
 		})
 		return tx.EndMapping(t.Context(), dbgen.EndMappingParams{ID: mapping.ID, EndReason: new(api.MappingEndReasonRemoved)})
 	}))

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -170,10 +171,12 @@ func checkTrace(t *testing.T, name, uniqueID string) api.InstallCheck {
 	mapping := f.dealer.InstallDevice(f.dealer.ImportDevice(seed.Device{TrackerID: &uniqueID}))
 	trace, err := os.ReadFile("../../internal/ingest/testdata/traces/" + name + ".jsonl")
 	require.NoError(t, err)
-	f.server.Clock.Set(time.Date(2027, time.January, 9, 10, 9, 30, 0, time.UTC))
-	// A session that began at the real time may not be valid at the trace's date.
+	// The session must be valid at the trace's time, and at the real time that the start-up cleanup job reads.
+	traceEndTime := time.Date(2027, time.January, 9, 10, 9, 30, 0, time.UTC)
+	f.server.Clock.Set(lo.Latest(traceEndTime, time.Now()))
 	credentials := api.PasswordCredentials{Email: f.dealer.AdminSession.Installer.Email, Password: testserver.Password}
 	f.dealer.Client = f.dealer.WithToken(testserver.Decode[api.Session](f.server.Anonymous.Post("/auth/login", credentials)).Token)
+	f.server.Clock.Set(traceEndTime)
 
 	for body := range bytes.Lines(trace) {
 		f.server.Ingest.Post("/ingest/traccar", body).RequireSuccess()
