@@ -52,7 +52,7 @@ func run(ctx context.Context, flags options) (err error) {
 	}
 	if err != nil {
 		return fmt.Errorf("start PostgreSQL, and set DATABASE_URL to postgres://USER:PASSWORD@localhost/trackwright_dev "+
-			"for a user who may create databases (%w)", err)
+			"for a user who may create databases and roles (%w)", err)
 	}
 	if flags.isTemporary {
 		if flags.dataDirectory, err = os.MkdirTemp("", "trackwright"); err != nil {

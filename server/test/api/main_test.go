@@ -33,7 +33,7 @@ func TestMain(m *testing.M) {
 	for range databaseCount {
 		databaseURL, err := postgres.CreateTemporary(context.Background())
 		if err != nil {
-			log.Panicf("tests need PostgreSQL: set DATABASE_URL for a user who may create databases: %v", err)
+			log.Panicf("tests need PostgreSQL: set DATABASE_URL for a superuser: %v", err)
 		}
 		defer func() { lo.Must0(postgres.Drop(context.Background(), databaseURL)) }()
 		idleDatabaseURLs <- databaseURL

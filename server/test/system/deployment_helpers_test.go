@@ -38,7 +38,7 @@ func createDeployment(t *testing.T) *deployment {
 	t.Helper()
 	cleanupCtx := context.WithoutCancel(t.Context())
 	databaseURL, err := postgres.CreateTemporary(t.Context())
-	require.NoError(t, err, "tests need PostgreSQL: set DATABASE_URL for a user who may create databases and roles")
+	require.NoError(t, err, "tests need PostgreSQL: set DATABASE_URL for a superuser")
 	t.Cleanup(func() { assert.NoError(t, postgres.Drop(cleanupCtx, databaseURL)) })
 	database, err := pgx.Connect(t.Context(), databaseURL)
 	require.NoError(t, err)

@@ -30,6 +30,9 @@ func NewClient(t *testing.T, baseURL string) Client {
 	return Client{API: apiclient.Client{BaseURL: baseURL, HTTP: httpClient}, t: t}
 }
 
+// WithTest returns a copy of the client that fails t, for use in a subtest.
+func (c Client) WithTest(t *testing.T) Client { return Client{API: c.API, t: t} }
+
 // WithToken returns a copy of the client that sends another token.
 func (c Client) WithToken(token string) Client { return Client{API: c.API.WithToken(token), t: c.t} }
 

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"fmt"
 	"sync/atomic"
+	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -44,6 +45,12 @@ func (s *Server) CreateDealer() Dealer {
 		Installer: s.Anonymous.WithToken(sessions[1].Token), InstallerSession: sessions[1],
 		server: s,
 	}
+}
+
+// WithTest returns a copy of the dealer whose clients fail t, for use in a subtest.
+func (d Dealer) WithTest(t *testing.T) Dealer {
+	d.Client, d.Installer = d.Client.WithTest(t), d.Installer.WithTest(t)
+	return d
 }
 
 // CreateDevice imports a device with a new serial.

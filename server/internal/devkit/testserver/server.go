@@ -41,7 +41,7 @@ type Server struct {
 func CreateDatabase(t *testing.T) string {
 	t.Helper()
 	databaseURL, err := postgres.CreateTemporary(t.Context())
-	require.NoError(t, err, "tests need PostgreSQL: set DATABASE_URL for a user who may create databases")
+	require.NoError(t, err, "tests need PostgreSQL: set DATABASE_URL for a superuser")
 	t.Cleanup(func() { assert.NoError(t, postgres.Drop(context.WithoutCancel(t.Context()), databaseURL)) })
 	return LimitPoolSize(t, databaseURL)
 }
