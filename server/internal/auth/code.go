@@ -122,7 +122,7 @@ func (s *Service) consumeCode(ctx context.Context, tx *database.Tx, installerID 
 	return true, tx.DeleteSignInCode(ctx, installerID)
 }
 
-// hashCode is keyed, because a plain hash of six digits is reversed in an instant.
+// hashCode is keyed, because a plain hash of six digits is trivial to brute-force.
 func (s *Service) hashCode(installerID uuid.UUID, code string) []byte {
 	mac := hmac.New(sha256.New, s.JWTSecret)
 	fmt.Fprintf(mac, "sign-in code %s %s", installerID, code)

@@ -71,7 +71,7 @@ func (s *Service) RetryInvitation(ctx context.Context, job *river.Job[Invitation
 	return s.sendDueInvitation(ctx, row.DealerID, row.ID, retrySendTimeout)
 }
 
-// queueInvitation commits the duty to invite with the change, so that a crash cannot lose it.
+// queueInvitation enqueues the job in the change's transaction, so that a crash cannot lose it.
 func queueInvitation(ctx context.Context, tx *database.Tx, row dbgen.Customer) error {
 	sequence, err := tx.MarkInvitePending(ctx, row.ID)
 	if err != nil {

@@ -18,8 +18,8 @@ import (
 //go:embed migrations/*.sql
 var migrationFiles embed.FS
 
-// Migrate applies River's and this server's pending migrations. Instances that start together take
-// turns on one advisory lock, because goose's own lock does not cover River's migrator.
+// Migrate applies River's and this server's pending migrations. Instances that start together are
+// serialized by one advisory lock, because goose's own lock does not cover River's migrator.
 func (db *DB) Migrate(ctx context.Context) error {
 	lockConnection, err := db.Connect(ctx)
 	if err != nil {

@@ -25,7 +25,7 @@ func (l *Limiter) Acquire(ctx context.Context) error {
 	select {
 	case l.slots <- struct{}{}:
 		return nil
-	default: // Only a full limiter pays for a timer.
+	default: // Only a full limiter allocates a timer.
 	}
 	select {
 	case l.slots <- struct{}{}:

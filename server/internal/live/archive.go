@@ -58,7 +58,7 @@ func (s *Service) ArchiveSlot(ctx context.Context, slot int) error {
 		if err != nil || deviceCount == 0 {
 			return err
 		}
-		// Readers queue behind a waiting TRUNCATE, so it gives up if a backup holds the partition.
+		// Readers queue behind a waiting TRUNCATE, so it times out if a backup holds the partition.
 		_, err = tx.SQL.Exec(ctx, "SET LOCAL lock_timeout = '1s'; TRUNCATE "+partition)
 		return err
 	})

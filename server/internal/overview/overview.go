@@ -1,4 +1,4 @@
-// Package overview answers Home's questions, which span several kinds of record.
+// Package overview serves Home's summary and search, which span several kinds of record.
 package overview
 
 import (

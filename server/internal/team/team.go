@@ -57,7 +57,7 @@ func (s *Service) Update(
 	ctx context.Context, actor identity.Actor, id uuid.UUID, changes api.InstallerChanges,
 ) (api.Installer, error) {
 	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Installer, error) {
-		// Two admins who remove each other take turns, so that the second sees the first's change.
+		// The lock serializes two admins who remove each other, so that the second sees the first's change.
 		if err := tx.LockKey(ctx, "team"); err != nil {
 			return api.Installer{}, err
 		}

@@ -87,7 +87,7 @@ func formatConnection(silence time.Duration) string {
 	}
 }
 
-// formatDuration words a duration of two minutes or more.
+// formatDuration formats a duration of two minutes or more.
 func formatDuration(duration time.Duration) string {
 	switch {
 	case duration < 2*time.Hour:

@@ -9,7 +9,7 @@ import (
 	"github.com/goccy/go-json"
 )
 
-// maxSnapshotInputs bounds the stored snapshot of a device whose sender keeps inventing input names.
+// maxSnapshotInputs bounds the stored snapshot of a device that keeps reporting new input names.
 const maxSnapshotInputs = 128
 
 // Sample is a signal's value at a time. The zero Sample is a signal that was never reported.

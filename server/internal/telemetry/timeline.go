@@ -84,13 +84,13 @@ func classifyReport(report *Report, windowStart time.Time) reportClass {
 		isInWindow:       !report.RecordedAt.Before(windowStart),
 		hasPosition:      report.Position != nil,
 		hasBattery:       report.BatteryVoltage != nil,
-		fix:              testSignal(report.Fix, isTrue),
-		enoughSatellites: testSignal(report.Satellites, hasEnoughSatellites),
-		ignition:         testSignal(report.Ignition, isTrue),
-		weakGSM:          testSignal(report.GSMSignal, isWeakGSM),
-		goodGSM:          testSignal(report.GSMSignal, isGoodGSM),
-		charge:           testSignal(report.findInput(chargeInput), isZero),
-		is24Volt:         testSignal(report.MainVoltage, is24VoltSystem),
+		fix:              classifySignal(report.Fix, isTrue),
+		enoughSatellites: classifySignal(report.Satellites, hasEnoughSatellites),
+		ignition:         classifySignal(report.Ignition, isTrue),
+		weakGSM:          classifySignal(report.GSMSignal, isWeakGSM),
+		goodGSM:          classifySignal(report.GSMSignal, isGoodGSM),
+		charge:           classifySignal(report.findInput(chargeInput), isZero),
+		is24Volt:         classifySignal(report.MainVoltage, is24VoltSystem),
 	}
 	if report.MainVoltage != nil {
 		class.voltage = classifyVoltage(*report.MainVoltage)
@@ -98,6 +98,6 @@ func classifyReport(report *Report, windowStart time.Time) reportClass {
 	return class
 }
 
-func testSignal[Value any](value *Value, condition func(Value) bool) optionalBool {
+func classifySignal[Value any](value *Value, condition func(Value) bool) optionalBool {
 	return optionalBool{present: value != nil, value: value != nil && condition(*value)}
 }

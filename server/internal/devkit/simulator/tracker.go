@@ -1,4 +1,4 @@
-// Package simulator plays Teltonika trackers as Traccar forwards them.
+// Package simulator generates the reports of Teltonika trackers as Traccar forwards them.
 package simulator
 
 import (
@@ -13,7 +13,7 @@ import (
 
 const traccarTimeLayout = "2006-01-02T15:04:05.000-07:00"
 
-// Faults lists what a tracker can play. Each is named after the finding that it should raise.
+// Faults lists what a tracker can simulate. Each is named after the finding that it should raise.
 var Faults = []api.FindingCode{
 	api.FindingCodeNeverReported, api.FindingCodeStoppedAfterPowerLoss, api.FindingCodeStoppedInWeakCoverage,
 	api.FindingCodeAsleep, api.FindingCodeSwitchedSupply, api.FindingCodePowerLeadOpen,
