@@ -5,7 +5,6 @@ package api_test
 import (
 	"context"
 	"flag"
-	"fmt"
 	"log"
 	"strings"
 	"testing"
@@ -58,13 +57,13 @@ func deleteAllRows(ctx context.Context, databaseURL string) error {
 	}
 	defer connection.Close(ctx)
 	rows, _ := connection.Query(ctx, `
-		SELECT format('deleted_%s AS (DELETE FROM %1$I)', tablename) FROM pg_tables
+		SELECT format('DELETE FROM %I', tablename) FROM pg_tables
 		WHERE schemaname = 'public' AND tablename NOT IN ('goose_db_version', 'river_migration')`)
 	deletions, err := pgx.CollectRows(rows, pgx.RowTo[string])
 	if err != nil || len(deletions) == 0 {
 		return err
 	}
-	// Foreign keys are checked at the end of a statement, so the order of the tables does not matter.
-	_, err = connection.Exec(ctx, fmt.Sprintf("WITH %s SELECT", strings.Join(deletions, ", ")))
+	// The replica role skips foreign key checks, which can take minutes after a large import.
+	_, err = connection.Exec(ctx, "SET session_replication_role = replica; "+strings.Join(deletions, "; "))
 	return err
 }
