@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ActionSheet } from '../../components/ActionSheet';
+import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ShieldCheck, User, UserCheck, UserX, Wrench } from '../../components/icons';
@@ -62,6 +63,7 @@ export function TeamMember({ member }) {
   return (
     <ActionSheet
       title={name}
+      header={<AppText secondary>{member.email}</AppText>}
       actions={[
         active &&
           !isAdmin && {
@@ -96,7 +98,11 @@ export function TeamMember({ member }) {
           <Row
             icon={User}
             title={isSelf ? `${name} (you)` : name}
-            subtitle={member.email}
+            subtitle={
+              <AppText variant="caption" numberOfLines={1}>
+                {member.email}
+              </AppText>
+            }
             badge={active ? roleBadge : <Badge tone="warning" icon={UserX} label="Deactivated" />}
             onPress={open}
           />
