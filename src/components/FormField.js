@@ -16,6 +16,12 @@ export const EMAIL_INPUT_PROPS = {
   autoCorrect: false,
   maxLength: 254,
 };
+// Autofill is off, since it would offer the installer's own name.
+export const PERSON_NAME_INPUT_PROPS = {
+  autoCapitalize: 'words',
+  autoComplete: 'off',
+  maxLength: 120,
+};
 export const CODE_INPUT_PROPS = {
   monospace: true,
   autoCapitalize: 'characters',

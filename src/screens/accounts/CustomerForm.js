@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EMAIL_INPUT_PROPS, FormField } from '../../components/FormField';
+import { EMAIL_INPUT_PROPS, FormField, PERSON_NAME_INPUT_PROPS } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -87,13 +87,11 @@ export function CustomerForm({ title, customer, emailHint, onSave, onSaved, onOp
         <Card padded>
           {/* Autofill is off, since it would offer the installer's own details. */}
           <FormField
+            {...PERSON_NAME_INPUT_PROPS}
             form={form}
             name="name"
             label="Name"
             validate={requireText("Enter the customer's name")}
-            autoCapitalize="words"
-            autoComplete="off"
-            maxLength={120}
             nextField="mobile"
           />
           <FormField

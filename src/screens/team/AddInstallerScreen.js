@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EMAIL_INPUT_PROPS, FormField } from '../../components/FormField';
+import { EMAIL_INPUT_PROPS, FormField, PERSON_NAME_INPUT_PROPS } from '../../components/FormField';
 import { ShieldCheck, Wrench } from '../../components/icons';
 import { OptionCard } from '../../components/OptionCard';
 import { Screen } from '../../components/Screen';
@@ -54,13 +54,11 @@ export function AddInstallerScreen({ navigation }) {
       <ScrollContent>
         <Card padded>
           <FormField
+            {...PERSON_NAME_INPUT_PROPS}
             form={form}
             name="name"
             label="Name"
             validate={requireText('Enter their name')}
-            autoCapitalize="words"
-            autoComplete="off"
-            maxLength={120}
             nextField="email"
           />
           <FormField
