@@ -15,12 +15,12 @@ import { TitleBar } from './TitleBar';
  * A screen's frame: the header, the offline banner, and a footer that stays above the keyboard.
  *
  * @param {object} props
- * @param {boolean} [props.isLive] Gives a charcoal header, against which a red signal stands out.
+ * @param {boolean} [props.hasDarkHeader] For signals and cameras, with which a red header would compete.
  * @param {React.ReactNode} [props.banner] Replaces the usual offline banner.
  */
 export function Screen({
   title,
-  isLive,
+  hasDarkHeader,
   onBack,
   actions,
   headerContent,
@@ -36,7 +36,7 @@ export function Screen({
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
-      <View style={{ backgroundColor: isLive ? FIXED_COLORS.charcoal : colors.header }}>
+      <View style={{ backgroundColor: hasDarkHeader ? FIXED_COLORS.charcoal : colors.header }}>
         <TitleBar title={title} onBack={onBack ?? navigation.goBack} actions={actions} />
         {headerContent && <View style={styles.headerContent}>{headerContent}</View>}
       </View>

@@ -8,7 +8,11 @@ import { CheckSummary } from './CheckSummary';
 export function BenchTestScreen({ navigation, route }) {
   const { serial, result } = route.params;
   return (
-    <Screen title="Bench test" isLive footer={<Button label="Done" onPress={navigation.goBack} />}>
+    <Screen
+      title="Bench test"
+      hasDarkHeader
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
       <ScrollContent>
         <CheckSummary name="Bench test" result={result} subject={<Serial serial={serial} />} />
         <Notice

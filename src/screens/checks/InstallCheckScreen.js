@@ -30,7 +30,7 @@ export function InstallCheckScreen({ navigation, route }) {
   const check = query.data;
 
   if (!check) {
-    return <PlaceholderScreen title={TITLE} isLive query={query} />;
+    return <PlaceholderScreen title={TITLE} hasDarkHeader query={query} />;
   }
   const summary = (
     <CheckSummary
@@ -45,7 +45,7 @@ export function InstallCheckScreen({ navigation, route }) {
   return (
     <Screen
       title={TITLE}
-      isLive
+      hasDarkHeader
       footer={
         isNew && <Button label="Back to live signals" icon={Radio} onPress={navigation.goBack} />
       }
@@ -70,7 +70,7 @@ function PassedCheck({ check, summary, isNew, navigation }) {
   return (
     <Screen
       title={TITLE}
-      isLive
+      hasDarkHeader
       footer={
         <ButtonRow
           secondary={

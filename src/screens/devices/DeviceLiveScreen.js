@@ -27,12 +27,12 @@ export function DeviceLiveScreen({ route }) {
   const isLive = status === 'live';
 
   if (!device) {
-    return <PlaceholderScreen title={TITLE} isLive query={deviceQuery} />;
+    return <PlaceholderScreen title={TITLE} hasDarkHeader query={deviceQuery} />;
   }
   return (
     <Screen
       title={TITLE}
-      isLive
+      hasDarkHeader
       actions={<DeviceMenu device={device} />}
       headerContent={<LiveHeader device={device} snapshot={snapshot} isLive={isLive} />}
       banner={

@@ -40,7 +40,7 @@ export function DocumentScreen({ navigation, route }) {
     return (
       <PlaceholderScreen
         title="Document"
-        isLive
+        hasDarkHeader
         query={{ ...query, error: query.data ? { code: 'not_found' } : query.error }}
       />
     );
@@ -78,7 +78,7 @@ export function DocumentScreen({ navigation, route }) {
   return (
     <Screen
       title={label}
-      isLive
+      hasDarkHeader
       actions={
         <OverflowMenu
           actions={[

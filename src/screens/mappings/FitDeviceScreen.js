@@ -44,7 +44,7 @@ export function FitDeviceScreen({ navigation, route }) {
   return (
     <Screen
       title={title}
-      isLive
+      hasDarkHeader
       headerContent={
         <Inline>
           <Plate registration={vehicle.registration} />

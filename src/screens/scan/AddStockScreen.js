@@ -80,7 +80,7 @@ function StockScanner({ model, onBack }) {
   return (
     <Screen
       title="Add stock"
-      isLive
+      hasDarkHeader
       onBack={onBack}
       headerContent={
         <Inline spread>

@@ -5,7 +5,7 @@ import { DeviceScanner } from './DeviceScanner';
 export function ScanScreen({ navigation, route }) {
   const { nextScreen = 'DeviceLive' } = route.params;
   return (
-    <Screen title="Scan device" isLive>
+    <Screen title="Scan device" hasDarkHeader>
       <DeviceScanner onDevice={({ serial }) => navigation.replace(nextScreen, { serial })} />
     </Screen>
   );
