@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
@@ -9,11 +9,23 @@ import { Touchable } from './Touchable';
 
 /**
  * An icon, a title with a subtitle, and something on the right. `title` and `subtitle` are text or
- * elements. `badge` drops below the title where both do not fit, and `trailing` stays in place.
+ * elements. `badge` drops below them where it would leave them under `minTextWidth` dp.
  * A spinner replaces `trailing` while an async `onPress` runs.
  */
-export function Row({ icon, tone, leading, title, subtitle, badge, trailing, onPress, ...props }) {
+export function Row({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  badge,
+  minTextWidth = 148,
+  trailing,
+  onPress,
+  ...props
+}) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const hasChevron = onPress && trailing === undefined && !badge;
   const idleTrailing = hasChevron ? (
     <ChevronRight size={20} color={colors.secondaryText} />
@@ -25,7 +37,7 @@ export function Row({ icon, tone, leading, title, subtitle, badge, trailing, onP
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
           {typeof title === 'string' ? <AppText variant="strong">{title}</AppText> : title}
           {typeof subtitle === 'string' ? (
             <AppText variant="caption">{subtitle}</AppText>
@@ -64,7 +76,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.xs,
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 148, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -191,3 +191,7 @@ export const DOCUMENT_KIND_ICONS = {
   pollution: Leaf,
   other: FileText,
 };
+
+export function getCustomerIcon(customer) {
+  return customer.company ? Building2 : User;
+}

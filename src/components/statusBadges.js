@@ -7,10 +7,14 @@ import {
   Archive,
   Check,
   CircleAlert,
+  CircleCheck,
   Clock,
   CloudUpload,
+  Cpu,
+  Mail,
   Package,
   Radio,
+  UserX,
   WifiOff,
   Wrench,
 } from './icons';
@@ -26,6 +30,13 @@ export const CONNECTION_STYLES = {
   connected: { tone: 'success', icon: Radio },
   stale: { tone: 'warning', icon: Clock },
   offline: { tone: 'neutral', icon: WifiOff },
+};
+
+export const INVITE_STYLES = {
+  pending: { tone: 'neutral', icon: Clock, label: 'Invite pending' },
+  sent: { tone: 'info', icon: Mail, label: 'Invite sent' },
+  accepted: { tone: 'success', icon: CircleCheck, label: 'Invite accepted' },
+  failed: { tone: 'error', icon: CircleAlert, label: 'Invite failed' },
 };
 
 const SYNC_STYLES = {
@@ -49,4 +60,34 @@ export function SyncBadge({ state }) {
 export function ExpiryBadge({ expiresOn }) {
   const warning = getExpiryWarning(expiresOn);
   return warning && <Badge {...warning} icon={warning.tone === 'error' ? CircleAlert : Clock} />;
+}
+
+export function CustomerBadge({ customer }) {
+  if (customer.syncState) {
+    return <SyncBadge state={customer.syncState} />;
+  }
+  return customer.active ? (
+    <Badge {...INVITE_STYLES[customer.inviteState]} />
+  ) : (
+    <Badge icon={UserX} label="Deactivated" />
+  );
+}
+
+export function VehicleBadge({ vehicle }) {
+  if (vehicle.syncState) {
+    return <SyncBadge state={vehicle.syncState} />;
+  }
+  return vehicle.fittedDevice ? (
+    <Badge tone="success" icon={Cpu} label="Fitted" />
+  ) : (
+    <Badge label="No device" />
+  );
+}
+
+export function DocumentBadge({ document }) {
+  return document.syncState ? (
+    <SyncBadge state={document.syncState} />
+  ) : (
+    <ExpiryBadge expiresOn={document.expiresOn} />
+  );
 }

@@ -1,12 +1,11 @@
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { AtSign, Phone, UserX } from '../../components/icons';
+import { AtSign, getCustomerIcon, Phone, UserX } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
-import { getCustomerIcon, INVITE_STYLES } from '../../components/recordRows';
 import { Row } from '../../components/Row';
-import { SyncBadge } from '../../components/statusBadges';
+import { INVITE_STYLES, SyncBadge } from '../../components/statusBadges';
 import { showErrorToast, showSuccessToast } from '../../components/toasts';
 import { useAdapters, useIsOnline } from '../../context/services';
 import { useWorkspace } from '../../context/workspace';

@@ -1,16 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Pencil, Plus, Truck } from '../../components/icons';
 import { PagedList } from '../../components/PagedList';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
-import { VehicleBadge, VehicleRow } from '../../components/recordRows';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SPACING } from '../../constants/theme';
+import { VehicleListItem } from '../../components/VehicleListItem';
 import { useRecord, useRecordList } from '../../hooks/useRecords';
 import { CUSTOMERS, VEHICLES } from '../../queries/resources';
 import { CustomerCard } from './CustomerCard';
@@ -53,20 +50,17 @@ export function CustomerDetailScreen({ navigation, route }) {
           refetch: () => Promise.all([query.refetch(), vehicles.refetch()]),
         }}
         header={
-          <View style={styles.header}>
+          <>
             <CustomerCard customer={customer} />
             <SectionHeader title="Vehicles" />
-          </View>
+          </>
         }
         renderItem={(vehicle) => (
-          <Card>
-            <VehicleRow
-              vehicle={vehicle}
-              detail={vehicle.year}
-              badge={<VehicleBadge vehicle={vehicle} />}
-              onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
-            />
-          </Card>
+          <VehicleListItem
+            vehicle={vehicle}
+            detail={vehicle.year}
+            onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
+          />
         )}
         emptyState={
           <Card>
@@ -81,5 +75,3 @@ export function CustomerDetailScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: SPACING.md } });

@@ -1,9 +1,8 @@
-import { Card } from '../../components/Card';
+import { CustomerListItem } from '../../components/CustomerListItem';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { UserPlus, Users } from '../../components/icons';
 import { PagedList } from '../../components/PagedList';
-import { CustomerRow } from '../../components/recordRows';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { showErrorToast } from '../../components/toasts';
@@ -50,9 +49,7 @@ export function CustomerListScreen({
         list={list}
         search={search}
         renderItem={(customer) => (
-          <Card>
-            <CustomerRow customer={customer} onPress={() => selectCustomer(customer)} />
-          </Card>
+          <CustomerListItem customer={customer} onPress={() => selectCustomer(customer)} />
         )}
         emptyState={
           <EmptyState

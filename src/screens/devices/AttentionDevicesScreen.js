@@ -1,4 +1,4 @@
-import { DeviceCard } from '../../components/DeviceCard';
+import { DeviceListItem } from '../../components/DeviceListItem';
 import { EmptyState } from '../../components/EmptyState';
 import { CircleCheck } from '../../components/icons';
 import { PagedList } from '../../components/PagedList';
@@ -14,19 +14,14 @@ const TEXTS = {
   },
 };
 
-export function AttentionDevicesScreen({ navigation, route }) {
+export function AttentionDevicesScreen({ route }) {
   const { attention } = route.params;
   const list = useRecordList(DEVICES, { attention });
   return (
     <Screen title={TEXTS[attention].title}>
       <PagedList
         list={list}
-        renderItem={(device) => (
-          <DeviceCard
-            device={device}
-            onPress={() => navigation.navigate('DeviceLive', { serial: device.serial })}
-          />
-        )}
+        renderItem={(device) => <DeviceListItem device={device} />}
         emptyState={
           <EmptyState
             icon={CircleCheck}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { DeviceCard } from '../../components/DeviceCard';
+import { DeviceListItem } from '../../components/DeviceListItem';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterChips } from '../../components/FilterChips';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -71,12 +71,7 @@ export function DevicesScreen({ navigation, route }) {
       <PagedList
         list={list}
         search={search}
-        renderItem={(device) => (
-          <DeviceCard
-            device={device}
-            onPress={() => navigation.navigate('DeviceLive', { serial: device.serial })}
-          />
-        )}
+        renderItem={(device) => <DeviceListItem device={device} />}
         emptyState={
           status ? (
             <EmptyState

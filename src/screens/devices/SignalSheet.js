@@ -44,6 +44,7 @@ export function SignalSheet({ serial, signal, findings, onClose }) {
             </AppText>
           }
           subtitle={signal.requirement}
+          minTextWidth={140}
           badge={<Badge {...badge} />}
         />
       </View>

@@ -5,7 +5,7 @@ import { RowGroup } from '../../components/Card';
 import { DOCUMENT_KIND_ICONS, FileText } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
-import { ExpiryBadge, SyncBadge } from '../../components/statusBadges';
+import { DocumentBadge } from '../../components/statusBadges';
 import { Thumbnail } from '../../components/Thumbnail';
 import { DOCUMENT_KIND_LABELS } from '../../constants/labels';
 import { usePendingActions } from '../../context/workspace';
@@ -40,13 +40,8 @@ export function DocumentList({ vehicle }) {
             leading={<Thumbnail attachment={document} />}
             title={DOCUMENT_KIND_LABELS[document.kind]}
             subtitle={document.expiresOn ? formatDate(document.expiresOn) : 'No expiry'}
-            badge={
-              document.syncState ? (
-                <SyncBadge state={document.syncState} />
-              ) : (
-                <ExpiryBadge expiresOn={document.expiresOn} />
-              )
-            }
+            badge={<DocumentBadge document={document} />}
+            minTextWidth={90}
             onPress={() => navigation.navigate('Document', { vehicleId, documentId: document.id })}
           />
         ))}

@@ -1,11 +1,9 @@
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { BellOff, CircleCheck, DOCUMENT_KIND_ICONS } from '../../components/icons';
-import { Inline } from '../../components/Inline';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
-import { Plate } from '../../components/Plate';
-import { Row } from '../../components/Row';
+import { PlateRow } from '../../components/recordRows';
 import { Screen } from '../../components/Screen';
 import { ExpiryBadge } from '../../components/statusBadges';
 import { DOCUMENT_KIND_LABELS } from '../../constants/labels';
@@ -42,13 +40,9 @@ export function RenewalsScreen({ navigation }) {
         }
         renderItem={({ kind, expiresOn, vehicleId, registration, customerName }) => (
           <Card>
-            <Row
+            <PlateRow
               icon={DOCUMENT_KIND_ICONS[kind]}
-              title={
-                <Inline>
-                  <Plate registration={registration} />
-                </Inline>
-              }
+              registration={registration}
               subtitle={`${joinDetails(DOCUMENT_KIND_LABELS[kind], formatDate(expiresOn))}\n${customerName}`}
               badge={<ExpiryBadge expiresOn={expiresOn} />}
               onPress={() => navigation.navigate('VehicleDetail', { vehicleId })}

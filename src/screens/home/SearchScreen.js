@@ -1,15 +1,16 @@
-import { Card, RowGroup } from '../../components/Card';
-import { DeviceCard } from '../../components/DeviceCard';
+import { RowGroup } from '../../components/Card';
+import { CustomerListItem } from '../../components/CustomerListItem';
+import { DeviceListItem } from '../../components/DeviceListItem';
 import { NoMatchState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Cpu, ScanLine, Truck, Users } from '../../components/icons';
 import { Placeholder } from '../../components/Placeholder';
-import { CustomerRow, VehicleBadge, VehicleRow } from '../../components/recordRows';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
+import { VehicleListItem } from '../../components/VehicleListItem';
 import { useColors } from '../../hooks/useColors';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useSearchResults } from './useSearchResults';
@@ -70,30 +71,23 @@ function SearchResults({ search, navigate }) {
     <>
       {vehicles.length > 0 && <SectionHeader title="Vehicles" />}
       {vehicles.map((vehicle) => (
-        <Card key={vehicle.id}>
-          <VehicleRow
-            vehicle={vehicle}
-            badge={<VehicleBadge vehicle={vehicle} />}
-            onPress={() => navigate('VehicleDetail', { vehicleId: vehicle.id })}
-          />
-        </Card>
+        <VehicleListItem
+          key={vehicle.id}
+          vehicle={vehicle}
+          onPress={() => navigate('VehicleDetail', { vehicleId: vehicle.id })}
+        />
       ))}
       {devices.length > 0 && <SectionHeader title="Devices" />}
       {devices.map((device) => (
-        <DeviceCard
-          key={device.id}
-          device={device}
-          onPress={() => navigate('DeviceLive', { serial: device.serial })}
-        />
+        <DeviceListItem key={device.id} device={device} />
       ))}
       {customers.length > 0 && <SectionHeader title="Customers" />}
       {customers.map((customer) => (
-        <Card key={customer.id}>
-          <CustomerRow
-            customer={customer}
-            onPress={() => navigate('CustomerDetail', { customerId: customer.id })}
-          />
-        </Card>
+        <CustomerListItem
+          key={customer.id}
+          customer={customer}
+          onPress={() => navigate('CustomerDetail', { customerId: customer.id })}
+        />
       ))}
     </>
   );

@@ -13,7 +13,7 @@ export function TicketCard({ ticket }) {
         icon={Wrench}
         tone={closedAt ? 'neutral' : 'warning'}
         title={reason}
-        subtitle={`${period}\nFrom ${fromRegistration}, by ${installerName}`}
+        subtitle={`${period}\nFrom ${fromRegistration}\nBy ${installerName}`}
         badge={
           closedAt ? (
             <Badge icon={Check} label="Closed" />

@@ -1,12 +1,11 @@
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Plus, Truck } from '../../components/icons';
 import { PagedList } from '../../components/PagedList';
-import { VehicleBadge, VehicleRow } from '../../components/recordRows';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { showErrorToast } from '../../components/toasts';
+import { VehicleListItem } from '../../components/VehicleListItem';
 import { useRecordList } from '../../hooks/useRecords';
 import { useSearchText } from '../../hooks/useSearchText';
 import { replaceRoutes } from '../../navigation/stackActions';
@@ -45,13 +44,7 @@ export function VehiclePickerScreen({ navigation, route }) {
         list={{ ...list, items: list.items?.filter(({ id }) => id !== device.mapping?.vehicleId) }}
         search={search}
         renderItem={(vehicle) => (
-          <Card>
-            <VehicleRow
-              vehicle={vehicle}
-              badge={<VehicleBadge vehicle={vehicle} />}
-              onPress={() => pickVehicle(vehicle)}
-            />
-          </Card>
+          <VehicleListItem vehicle={vehicle} onPress={() => pickVehicle(vehicle)} />
         )}
         emptyState={
           <EmptyState

@@ -79,6 +79,7 @@ function WaitingAction({ action }) {
         file ? formatFileSize(file.size) : formatRecentTime(createdAt),
         attempts > 0 && `tried ${formatCount(attempts, 'time')}`,
       )}
+      minTextWidth={120}
       badge={
         progress === undefined ? (
           <Badge icon={Clock} label="Waiting" />

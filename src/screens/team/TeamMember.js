@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ShieldCheck, User, UserCheck, UserX, Wrench } from '../../components/icons';
+import { Inline } from '../../components/Inline';
 import { Row } from '../../components/Row';
 import { showSuccessToast } from '../../components/toasts';
 import { ROLE_LABELS } from '../../constants/labels';
@@ -17,7 +18,6 @@ export function TeamMember({ member }) {
   const { api, queryClient, updateSession } = useWorkspace();
   const isSelf = useProfile().installer.id === member.id;
   const { name, role, active } = member;
-  const isAdmin = role === 'admin';
 
   async function updateMember(changes, successMessage, question) {
     if (question && !(await confirm(question))) {
@@ -44,70 +44,59 @@ export function TeamMember({ member }) {
       message: 'They can still do installs, but lose Team and the Activity Log.',
       confirmLabel: 'Take rights',
     });
-  const deactivate = () =>
+  const deactivateMember = () =>
     updateMember({ active: false }, `${name} deactivated`, {
       title: `Deactivate ${name}?`,
       message:
         "They are signed out at once. Work on their phone that hasn't synced can't be sent until you reactivate them.",
       confirmLabel: 'Deactivate',
     });
-  const reactivate = () => updateMember({ active: true }, `${name} reactivated`);
+  const reactivateMember = () => updateMember({ active: true }, `${name} reactivated`);
 
-  const roleBadge = (
-    <Badge
-      tone={isAdmin ? 'info' : 'neutral'}
-      icon={isAdmin ? ShieldCheck : Wrench}
-      label={ROLE_LABELS[role]}
-    />
-  );
+  const roleAction =
+    role === 'admin'
+      ? { icon: Wrench, title: 'Make installer', onPress: makeInstaller }
+      : { icon: ShieldCheck, title: 'Make admin', onPress: makeAdmin };
+  const actions = active
+    ? [roleAction, { icon: UserX, tone: 'error', title: 'Deactivate', onPress: deactivateMember }]
+    : [{ icon: UserCheck, title: 'Reactivate', onPress: reactivateMember }];
+
   return (
     <ActionSheet
       title={name}
       header={<AppText secondary>{member.email}</AppText>}
-      actions={[
-        active &&
-          !isAdmin && {
-            icon: ShieldCheck,
-            title: 'Make admin',
-            needsConnection: true,
-            onPress: makeAdmin,
-          },
-        active &&
-          isAdmin && {
-            icon: Wrench,
-            title: 'Make installer',
-            needsConnection: true,
-            onPress: makeInstaller,
-          },
-        active && {
-          icon: UserX,
-          tone: 'error',
-          title: 'Deactivate',
-          needsConnection: true,
-          onPress: deactivate,
-        },
-        !active && {
-          icon: UserCheck,
-          title: 'Reactivate',
-          needsConnection: true,
-          onPress: reactivate,
-        },
-      ]}
+      actions={actions.map((action) => ({ ...action, needsConnection: true }))}
       renderTrigger={(open) => (
         <Card>
           <Row
             icon={User}
-            title={isSelf ? `${name} (you)` : name}
+            title={
+              <Inline spread>
+                <AppText variant="strong">{isSelf ? `${name} (you)` : name}</AppText>
+                <MemberBadge member={member} />
+              </Inline>
+            }
             subtitle={
               <AppText variant="caption" numberOfLines={1}>
                 {member.email}
               </AppText>
             }
-            badge={active ? roleBadge : <Badge tone="warning" icon={UserX} label="Deactivated" />}
+            trailing={null}
             onPress={open}
           />
         </Card>
       )}
     />
+  );
+}
+
+function MemberBadge({ member }) {
+  if (!member.active) {
+    return <Badge tone="warning" icon={UserX} label="Deactivated" />;
+  }
+  return member.role === 'admin' ? (
+    <Badge tone="info" icon={ShieldCheck} label={ROLE_LABELS.admin} />
+  ) : (
+    <Badge icon={Wrench} label={ROLE_LABELS.installer} />
   );
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FIXED_COLORS, RADIUS, SPACING } from '../constants/theme';
 import { useServerNow } from '../hooks/useServerNow';
@@ -12,26 +13,36 @@ import { Serial } from './Serial';
 import { DeviceStatusBadge } from './statusBadges';
 import { Touchable } from './Touchable';
 
+const MIN_MODEL_WIDTH = 52;
 const DOT_COLORS = {
   connected: FIXED_COLORS.connectedDot,
   stale: FIXED_COLORS.staleDot,
   offline: FIXED_COLORS.offlineDot,
 };
 
-export function DeviceCard({ device, onPress }) {
+export function DeviceListItem({ device }) {
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const now = useServerNow(30_000);
   return (
     <Card>
-      <Touchable onPress={onPress} style={styles.content}>
+      <Touchable
+        onPress={() => navigation.navigate('DeviceLive', { serial: device.serial })}
+        style={styles.content}
+      >
         <Inline spread>
           <Serial serial={device.serial} />
           <DeviceStatusBadge status={device.status} />
         </Inline>
-        <Inline spread>
-          <Inline style={styles.shrink}>
-            {device.mapping && <Plate registration={device.mapping.vehicle.registration} />}
-            <AppText variant="caption">{device.model}</AppText>
-          </Inline>
+        <Inline>
+          {device.mapping && <Plate registration={device.mapping.vehicle.registration} />}
+          <AppText
+            variant="caption"
+            numberOfLines={1}
+            style={[styles.model, { flexBasis: MIN_MODEL_WIDTH * fontScale }]}
+          >
+            {device.model}
+          </AppText>
           <Inline>
             <View
               style={[
@@ -56,6 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.card,
   },
-  shrink: { flexShrink: 1 },
+  model: { flexGrow: 1 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
 });
