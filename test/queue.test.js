@@ -100,16 +100,38 @@ describe('retries', () => {
     expect(requestCounts).toEqual([1, 2, 2, 3, 3, 4]);
   });
 
-  test('a retry waits for Retry-After', async () => {
-    app.server.faults = [
-      { status: 429, headers: { 'retry-after': '30' }, data: { code: 'rate_limited' } },
-    ];
-    await app.queue.submit(buildCustomerCreate('dairy'));
+  describe('after a 429 with a Retry-After of 30 seconds', () => {
+    beforeEach(async () => {
+      app.server.faults = [
+        { status: 429, headers: { 'retry-after': '30' }, data: { code: 'rate_limited' } },
+      ];
+      await app.queue.submit(buildCustomerCreate('dairy'));
+    });
 
-    await app.advanceSeconds(29);
-    expect(app.appliedIds).toEqual([]);
-    await app.advanceSeconds(1);
-    expect(app.appliedIds).toEqual(['dairy']);
+    test('the retry waits that long', async () => {
+      await app.advanceSeconds(29);
+      expect(app.appliedIds).toEqual([]);
+      await app.advanceSeconds(1);
+      expect(app.appliedIds).toEqual(['dairy']);
+    });
+
+    test('a change of network does not shorten the wait', async () => {
+      app.phone.setNetwork({ type: 'wifi' });
+      await app.advanceSeconds(29);
+
+      expect(app.server.writeRequestCount).toBe(1);
+    });
+  });
+
+  test('a duplicate e-mail that was corrected offline syncs without a decision', async () => {
+    await app.queue.submit(buildCustomerCreate('dairy'));
+    await app.setOnline(false);
+    await app.queue.submit(buildCustomerCreate('school', { email: 'dairy@fleet.example' }));
+    await app.queue.submit(buildCustomerUpdate('school', { email: 'school@fleet.example' }));
+
+    await app.setOnline(true);
+
+    expect(app.server.records.get('school')).toMatchObject({ email: 'school@fleet.example' });
   });
 
   test('a replayed edit does not undo a later one', async () => {

@@ -5,9 +5,22 @@ export function isCreate(action) {
   return action.type.startsWith('create');
 }
 
+function isUpdate(action) {
+  return action.type.startsWith('update');
+}
+
 function needsRecordOf(action, earlier) {
   const referencedIds = [action.recordId, ...REFERENCE_FIELDS.map((name) => action.payload[name])];
   return isCreate(earlier) && referencedIds.includes(earlier.recordId);
+}
+
+// An install photo replaces the mapping's photo of its kind, whatever that one's id is.
+function changesSamePhoto({ payload }, earlier) {
+  return (
+    Boolean(payload.mappingId) &&
+    payload.mappingId === earlier.payload.mappingId &&
+    payload.kind === earlier.payload.kind
+  );
 }
 
 /** Returns the earlier actions that must succeed before this one is sent. */
@@ -15,7 +28,12 @@ function getPrerequisites(actions, action) {
   const changedIds = [action.recordId, action.payload.replacesDocumentId];
   return actions
     .slice(0, actions.indexOf(action))
-    .filter((earlier) => changedIds.includes(earlier.recordId) || needsRecordOf(action, earlier));
+    .filter(
+      (earlier) =>
+        changedIds.includes(earlier.recordId) ||
+        needsRecordOf(action, earlier) ||
+        changesSamePhoto(action, earlier),
+    );
 }
 
 export function isSendable(actions, action) {
@@ -63,15 +81,22 @@ export function repointActions(actions, duplicate, existingId) {
     .map((action) => ({ ...action, payload: repointPayload(action.payload) }));
 }
 
+/** Sets an action's `attempts` and `failure`. A refusal takes any correction that is already queued. */
+export function setAttemptState(actions, id, attemptState) {
+  return actions
+    .map((action) => (action.id === id ? { ...action, ...attemptState } : action))
+    .reduce(appendAction, []);
+}
+
 /**
- * Appends an action. If it changes a record whose earlier action the server refused, it replaces that
+ * Appends an action. If it corrects an earlier action that the server refused, it replaces that
  * action, which would otherwise block it indefinitely.
  */
 export function appendAction(actions, action) {
   const changedId = action.payload.replacesDocumentId ?? action.recordId;
   const related = actions.filter((other) => other.recordId === changedId);
   const refused = related.find((other) => other.failure?.isRefusal);
-  if (!refused) {
+  if (!refused || editsOtherFields(action, refused)) {
     return [...actions, action];
   }
   // The dependents move to the end too, since a correction may refer to a record queued later.
@@ -80,10 +105,18 @@ export function appendAction(actions, action) {
   return [...others, ...supersedeActions(related, action), ...dependents];
 }
 
+function editsOtherFields(action, earlier) {
+  return (
+    isUpdate(action) &&
+    isUpdate(earlier) &&
+    Object.keys(action.payload).every((name) => !(name in earlier.payload))
+  );
+}
+
 /** Returns the replacement for one record's actions, of which the first was refused. */
 function supersedeActions(related, action) {
   const [refused] = related;
-  if (action.type.startsWith('update')) {
+  if (isUpdate(action)) {
     const payload = Object.assign({}, ...[...related, action].map((other) => other.payload));
     const display = { ...refused.display, ...action.display };
     return [{ ...refused, payload, display, attempts: 0, failure: null }];

@@ -11,6 +11,7 @@ import {
   getDependents,
   isSendable,
   repointActions,
+  setAttemptState,
 } from './actionOrder';
 
 const REFUSAL = { code: 'customer_inactive', isRefusal: true };
@@ -36,6 +37,20 @@ test('a replacement waits for an edit of the document that it deletes', () => {
   const replacement = { ...permit, payload: { replacesDocumentId: 'old' } };
 
   expect(isSendable([edit, replacement], replacement)).toBe(false);
+});
+
+test.each([
+  ['wiring', false],
+  ['device', true],
+])('behind a pending wiring photo, isSendable of a %s photo is %s', (kind, expected) => {
+  const first = {
+    type: 'createInstallPhoto',
+    recordId: 'first',
+    payload: { mappingId: 'mapping', kind: 'wiring' },
+  };
+  const second = { ...first, recordId: 'second', payload: { mappingId: 'mapping', kind } };
+
+  expect(isSendable([first, second], second)).toBe(expected);
 });
 
 test('an edit has no dependents to discard', () => {
@@ -73,6 +88,12 @@ test('an edit stays separate from a create that the server may have applied', ()
   expect(appendAction([unconfirmed], vehicleEdit)).toEqual([unconfirmed, vehicleEdit]);
 });
 
+test('an edit stays separate from a refused edit of other fields', () => {
+  const transfer = { ...buildVehicleUpdate('tanker', { customerId: 'school' }), failure: REFUSAL };
+
+  expect(appendAction([transfer], vehicleEdit)).toEqual([transfer, vehicleEdit]);
+});
+
 test('a corrected vehicle goes after the newer customer that it now names', () => {
   const school = { id: '5', ...buildCustomerCreate('school') };
 
@@ -86,6 +107,12 @@ test('a corrected vehicle goes after the newer customer that it now names', () =
 
 describe('a document that the server refused', () => {
   const refusedPermit = { ...permit, failure: REFUSAL };
+  const replacement = {
+    ...permit,
+    id: '5',
+    recordId: 'new',
+    payload: { replacesDocumentId: 'permit' },
+  };
 
   test('needs no request to be deleted', () => {
     expect(
@@ -93,9 +120,13 @@ describe('a document that the server refused', () => {
     ).toEqual([]);
   });
 
-  test('gives way to its replacement', () => {
-    const replacement = { ...permit, recordId: 'new', payload: { replacesDocumentId: 'permit' } };
-
+  test('is superseded by a replacement that is queued afterwards', () => {
     expect(appendAction([refusedPermit], replacement)).toEqual([{ ...replacement, payload: {} }]);
+  });
+
+  test('is superseded by a replacement that was queued before the refusal', () => {
+    expect(setAttemptState([permit, replacement], permit.id, { failure: REFUSAL })).toEqual([
+      { ...replacement, payload: {} },
+    ]);
   });
 });

@@ -1,6 +1,12 @@
 import { createPendingActionsStore } from '../stores/pendingActions';
 import { generateId } from '../utils/records';
-import { appendAction, getBlockedActions, getDependents, repointActions } from './actionOrder';
+import {
+  appendAction,
+  getBlockedActions,
+  getDependents,
+  repointActions,
+  setAttemptState,
+} from './actionOrder';
 import { createSender } from './sender';
 
 // How long a form waits for the server before it leaves its action to sync in the background.
@@ -98,11 +104,7 @@ export function createQueue({ storedActions, networkStore, send, onSynced, repor
     },
 
     retry: ({ id }) =>
-      updateActions((actions) =>
-        actions.map((action) =>
-          action.id === id ? { ...action, attempts: 0, failure: null } : action,
-        ),
-      ),
+      updateActions((actions) => setAttemptState(actions, id, { attempts: 0, failure: null })),
 
     /** Resolves a duplicate customer or vehicle in favour of the one on the server. */
     adoptExistingRecord(duplicate) {

@@ -1,5 +1,5 @@
 import { AppError } from '../utils/errors';
-import { isSendable } from './actionOrder';
+import { isSendable, setAttemptState } from './actionOrder';
 
 const MAX_ATTEMPTS = 5;
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -16,6 +16,7 @@ const BACKOFF_FACTOR = 3;
  * @param {(error: Error) => void} options.reportError Gets errors that are not the server's.
  */
 export function createSender({ store, networkStore, send, onSynced, onAttempted, reportError }) {
+  const { setProgress, updateActions } = store.getState();
   const backoffTimers = new Map();
   const inFlightActions = new Set();
   let subscriptions = [];
@@ -57,13 +58,12 @@ export function createSender({ store, networkStore, send, onSynced, onAttempted,
   }
 
   async function attemptAction(action) {
-    const setProgress = (progress) => store.getState().setProgress(action.id, progress);
-    setProgress(0);
-    const outcome = await send(action, setProgress).then(
+    setProgress(action.id, 0);
+    const outcome = await send(action, (progress) => setProgress(action.id, progress)).then(
       (record) => ({ record }),
       (error) => ({ error: toAppError(error) }),
     );
-    setProgress(undefined);
+    setProgress(action.id, undefined);
 
     // After a sign-out, a new store may already own the stored list.
     if (isStarted) {
@@ -84,9 +84,7 @@ export function createSender({ store, networkStore, send, onSynced, onAttempted,
 
   function recordSuccess(action, record) {
     onSynced(action, record);
-    return store
-      .getState()
-      .updateActions((actions) => actions.filter(({ id }) => id !== action.id));
+    return updateActions((actions) => actions.filter(({ id }) => id !== action.id));
   }
 
   async function recordFailure(action, error) {
@@ -106,11 +104,7 @@ export function createSender({ store, networkStore, send, onSynced, onAttempted,
     const failure = willRetry
       ? null
       : { code: error.code, details: error.details, isRefusal: !error.isRetryable };
-    await store
-      .getState()
-      .updateActions((actions) =>
-        actions.map((other) => (other.id === action.id ? { ...other, attempts, failure } : other)),
-      );
+    await updateActions((actions) => setAttemptState(actions, action.id, { attempts, failure }));
   }
 
   function startBackoff(action, delayMs) {
@@ -122,28 +116,17 @@ export function createSender({ store, networkStore, send, onSynced, onAttempted,
     backoffTimers.set(action.id, setTimeout(endBackoff, delayMs));
   }
 
-  function clearBackoffs() {
-    backoffTimers.forEach((timer) => clearTimeout(timer));
-    backoffTimers.clear();
-  }
-
   return {
     start() {
       isStarted = true;
-      subscriptions = [
-        store.subscribe(sendDueActions),
-        networkStore.subscribe(() => {
-          clearBackoffs();
-          sendDueActions();
-        }),
-      ];
+      subscriptions = [store.subscribe(sendDueActions), networkStore.subscribe(sendDueActions)];
       sendDueActions();
     },
 
     stop() {
       isStarted = false;
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      clearBackoffs();
+      backoffTimers.forEach((timer) => clearTimeout(timer));
     },
   };
 }
