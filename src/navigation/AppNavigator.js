@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
@@ -10,9 +9,7 @@ import { useServices } from '../context/services';
 import { WorkspaceContext } from '../context/workspace';
 import { useColors } from '../hooks/useColors';
 import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
-import { bindActionsToSource } from './stackActions';
-
-const Stack = createNativeStackNavigator();
+import { Stack } from './Stack';
 
 export function AppNavigator() {
   const { workspaceStore, reopenWorkspace, signOut } = useServices();
@@ -44,7 +41,7 @@ function ScreenStack({ screens }) {
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
-      <Stack.Navigator UNSTABLE_router={bindActionsToSource} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} initialParams={{}} />
         ))}
