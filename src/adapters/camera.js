@@ -1,7 +1,8 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { useEffect, useImperativeHandle, useRef } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToForeground } from '../utils/subscribeToForeground';
 
 const PHOTO_QUALITY = 0.8;
 
@@ -19,12 +20,7 @@ function usePermission() {
     if (isUndetermined) requestPermission();
   }, [isUndetermined, requestPermission]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refreshPermission();
-    });
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  useEffect(() => subscribeToForeground(refreshPermission), [refreshPermission]);
 
   return {
     status: !permission || isUndetermined ? 'pending' : permission.status,

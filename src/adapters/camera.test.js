@@ -1,8 +1,8 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import { createRef } from 'react';
-import { AppState } from 'react-native';
 
+import { installFakeAppState, setAppState } from '../../test/support/appState';
 import { camera } from './camera';
 import { fileContents } from './testing/fakeFileSystem';
 
@@ -36,6 +36,7 @@ describe('usePermission', () => {
 
   beforeEach(() => {
     jest.clearAllMocks();
+    installFakeAppState();
   });
 
   test('requests an undetermined permission on mount', async () => {
@@ -72,8 +73,7 @@ describe('usePermission', () => {
   test('detects a grant made in Settings on return to the foreground', async () => {
     const result = await renderPermission({ current: PERMANENTLY_DENIED });
     Camera.getCameraPermissionsAsync.mockResolvedValue(GRANTED);
-    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
-    await act(async () => emitAppState('active'));
+    await act(async () => setAppState('active'));
 
     expect(result.current.status).toBe('granted');
   });
