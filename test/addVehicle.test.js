@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   advanceSeconds,
@@ -10,6 +10,7 @@ import {
   renderApp,
   restartApp,
   scanCode,
+  setOnline,
 } from './support/renderApp';
 
 const DUPLICATE_RESPONSE = { status: 409, data: { code: 'vehicle_exists', vehicleId: 'vehicle' } };
@@ -21,11 +22,6 @@ async function openDocumentsStep(payload = DEVICE.serial) {
   await scanCode(payload);
   await fillFields({ Registration: 'KA01AB1234', Make: 'Tata', Model: 'Ace', Year: '2024' });
   await pressText('Next: documents');
-}
-
-async function setOnline(isOnline) {
-  act(() => phone.setNetwork({ isOnline }));
-  await advanceSeconds(1);
 }
 
 beforeEach(async () => {
@@ -105,18 +101,18 @@ describe('when the server refuses the vehicle', () => {
 
 test('a label scanned offline resolves to the candidate that the dealer owns', async () => {
   server.reads['/devices/TW2400012345'] = { ...DEVICE, id: 'boxed', serial: 'TW2400012345' };
-  await setOnline(false);
+  await setOnline(phone, false);
   await openDocumentsStep('IMEI:860000000000009 SN:TW2400012345');
   await pressText('Save');
 
-  await setOnline(true);
+  await setOnline(phone, true);
   await pressText('Fit device');
 
   expect(await screen.findByText('TW2400012345')).toBeOnTheScreen();
 });
 
 test('correcting the registration keeps the serial that was scanned offline', async () => {
-  await setOnline(false);
+  await setOnline(phone, false);
   await openDocumentsStep();
   await pressText('Save');
 
@@ -137,11 +133,11 @@ test('a vehicle that was queued while the phone seems online needs a connection'
 });
 
 test('a vehicle whose sync was refused leads to Pending sync', async () => {
-  await setOnline(false);
+  await setOnline(phone, false);
   await openDocumentsStep();
   await pressText('Save');
   server.faults = [DUPLICATE_RESPONSE];
-  await setOnline(true);
+  await setOnline(phone, true);
 
   await pressText('Fix the failed sync');
 

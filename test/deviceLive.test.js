@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import * as signalStyles from '../src/screens/devices/signalStyles';
+import { setAppState } from './support/appState';
 import { FakeSocket } from './support/FakeSocket';
-import { advanceSeconds, DEVICE, pressText, renderApp } from './support/renderApp';
+import { advanceSeconds, DEVICE, pressText, renderApp, suspendApp } from './support/renderApp';
 
 const MINUTE_MS = 60_000;
 
@@ -43,7 +43,6 @@ function sendSnapshot({ volts = '12.4', serverNow = Date.now() } = {}) {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 9, 10, 36) });
-  AppState.addEventListener.mockClear();
   ({ phone } = await renderApp());
   await pressText('Devices', DEVICE.model);
 });
@@ -80,13 +79,7 @@ describe('live values resume unaided on a new socket', () => {
   test.each([
     ['the socket goes silent without closing', () => advanceSeconds(42)],
     ['the network changes', () => act(async () => phone.setNetwork({ type: 'wifi' }))],
-    [
-      'the app returns to the foreground',
-      () =>
-        act(async () =>
-          AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-        ),
-    ],
+    ['the app returns to the foreground', () => suspendApp(1)],
   ])('after %s', async (_, interruptStream) => {
     sendSnapshot();
     const firstSocket = FakeSocket.getLatest();
@@ -97,6 +90,15 @@ describe('live values resume unaided on a new socket', () => {
     expect(firstSocket.isClosed).toBe(true);
     expect(screen.getByText('14.1')).toBeOnTheScreen();
   });
+});
+
+test('no socket is open in the background, even after a network change', async () => {
+  act(() => setAppState('background'));
+  await advanceSeconds(60);
+
+  await act(async () => phone.setNetwork({ type: 'wifi' }));
+
+  expect(FakeSocket.instances).toMatchObject([{ isClosed: true }]);
 });
 
 describe('offline', () => {

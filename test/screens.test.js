@@ -9,9 +9,7 @@ import {
   pressLabel,
   pressText,
   renderApp,
-  restartApp,
   scanCode,
-  VEHICLE,
 } from './support/renderApp';
 
 beforeEach(() => {
@@ -89,15 +87,6 @@ test('a sheet hides the screen beneath it from screen readers', async () => {
   await pressLabel('User menu');
 
   expect(screen.queryByText('Add Vehicle')).toBeNull();
-});
-
-test('a reminder that launches the app opens its vehicle', async () => {
-  const { phone } = await renderApp({ '/vehicles/vehicle': { ...VEHICLE, documents: [] } });
-  phone.launchReminder = { vehicleId: VEHICLE.id };
-
-  await restartApp(phone);
-
-  expect(await screen.findByText(VEHICLE.registration)).toBeOnTheScreen();
 });
 
 test('a form says so and stays open when the queue cannot be written', async () => {

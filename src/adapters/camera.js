@@ -2,7 +2,7 @@ import { CameraView, useCameraPermissions } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 
-import { subscribeToForeground } from '../utils/subscribeToForeground';
+import { subscribeToForeground } from '../utils/appState';
 
 const PHOTO_QUALITY = 0.8;
 

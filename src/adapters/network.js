@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import { subscribeToForeground } from '../utils/subscribeToForeground';
+import { subscribeToForeground } from '../utils/appState';
 
 // A new probe cancels the running one, which needs 15 s to time out.
 const MIN_PROBE_INTERVAL_MS = 20_000;

@@ -32,6 +32,12 @@ export function createReminders() {
     return lastReplacement;
   }
 
+  /** Cancels the scheduled reminders, and removes those that the phone already shows. */
+  async function clearAll() {
+    await replaceAll([]);
+    await Notifications.dismissAllNotificationsAsync();
+  }
+
   /**
    * Calls `listener` once with the `data` of each tapped reminder. A tap that happened before the
    * subscription, such as the one that started the app, is delivered synchronously.
@@ -54,7 +60,7 @@ export function createReminders() {
     return () => subscription.remove();
   }
 
-  return { getPermission, requestPermission, replaceAll, subscribeToTaps };
+  return { getPermission, requestPermission, replaceAll, clearAll, subscribeToTaps };
 }
 
 /** Resolves to `{ granted, canAskAgain }` without a prompt. */

@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -30,13 +31,10 @@ test('shows a reminder while the app is in the foreground', async () => {
 });
 
 describe('permission', () => {
-  test('reports a permanent denial', async () => {
-    Notifications.requestPermissionsAsync.mockResolvedValue({
-      status: 'denied',
-      canAskAgain: false,
-    });
+  test.each([true, false])('reports a denial with canAskAgain %s', async (canAskAgain) => {
+    Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain });
 
-    expect(await reminders.requestPermission()).toEqual({ granted: false, canAskAgain: false });
+    expect(await reminders.requestPermission()).toEqual({ granted: false, canAskAgain });
   });
 
   test.each([
@@ -111,6 +109,13 @@ describe('replaceAll', () => {
 
     expect(scheduledIds).toEqual(['b']);
   });
+});
+
+test('clearAll removes scheduled and delivered reminders', async () => {
+  await reminders.clearAll();
+
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 describe('subscribeToTaps', () => {

@@ -2,50 +2,47 @@ import { useEffect } from 'react';
 
 import { useServices } from '../context/services';
 import { useWorkspace } from '../context/workspace';
-import { buildPagedQuery } from '../queries/pagedQuery';
+import { buildPagedQuery, MAX_PAGE_SIZE } from '../queries/pagedQuery';
 import { getListQueryKey } from '../queries/queryKeys';
 import { CUSTOMERS, DEVICES, VEHICLES } from '../queries/resources';
-import { subscribeToForeground } from '../utils/subscribeToForeground';
+import { subscribeToForeground } from '../utils/appState';
 
-const PREFETCH_SIZE = 200;
-// What an install needs, fetched ahead so that it can start without a signal.
-const PREFETCHED_LISTS = [
-  [CUSTOMERS, { limit: PREFETCH_SIZE }],
-  [VEHICLES, { limit: PREFETCH_SIZE }],
-  [DEVICES, { limit: PREFETCH_SIZE, status: 'unassigned' }],
-];
+const PREFETCH_STALE_TIME_MS = 15 * 60_000;
+
+function prefetchList({ api, queryClient }, resource, filters) {
+  const params = { ...filters, limit: MAX_PAGE_SIZE };
+  const fetchPage = (pageParams) => resource.fetchPage(api, pageParams);
+  return queryClient.infiniteQuery({
+    ...buildPagedQuery(getListQueryKey(resource, params), fetchPage, params),
+    staleTime: PREFETCH_STALE_TIME_MS,
+  });
+}
+
+/** Fetches what an install needs, so that one can start offline. A failure keeps the last values. */
+function prefetchData(workspace) {
+  return Promise.allSettled([
+    workspace.api.getProfile().then(workspace.updateSession),
+    prefetchList(workspace, CUSTOMERS),
+    prefetchList(workspace, VEHICLES),
+    prefetchList(workspace, DEVICES, { status: 'unassigned' }),
+  ]);
+}
 
 /** Refreshes the profile and the read cache at start-up, in the foreground and on a new network. */
 export function useBackgroundRefresh() {
   const { networkStore } = useServices();
-  const { api, queryClient, updateSession } = useWorkspace();
+  const workspace = useWorkspace();
 
   useEffect(() => {
-    // A failure leaves the last values in place until the next refresh.
-    function prefetchData() {
-      return Promise.allSettled([
-        api.getProfile().then(updateSession),
-        ...PREFETCHED_LISTS.map(([resource, filters]) =>
-          queryClient.prefetchInfiniteQuery(
-            buildPagedQuery(
-              getListQueryKey(resource, filters),
-              (params) => resource.fetchPage(api, params),
-              filters,
-            ),
-          ),
-        ),
-      ]);
-    }
-
     function refreshData() {
       if (networkStore.getState().isOnline) {
-        queryClient.invalidateQueries();
-        prefetchData();
+        workspace.queryClient.refetchQueries({ type: 'active' });
+        prefetchData(workspace);
       }
     }
 
-    prefetchData();
+    prefetchData(workspace);
     const subscriptions = [networkStore.subscribe(refreshData), subscribeToForeground(refreshData)];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [api, queryClient, updateSession, networkStore]);
+  }, [workspace, networkStore]);
 }

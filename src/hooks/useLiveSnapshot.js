@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { openTelemetrySocket } from '../api/telemetrySocket';
 import { useIsOnline, useServices } from '../context/services';
 import { useWorkspace } from '../context/workspace';
-import { subscribeToForeground } from '../utils/subscribeToForeground';
+import { isInBackground, subscribeToBackground, subscribeToForeground } from '../utils/appState';
 
 /**
- * Streams a device's signals while the screen has focus.
+ * Streams a device's signals while the screen has focus and the app is in the foreground.
  *
  * @returns {{ snapshot: object | undefined, status: 'connecting' | 'live' | 'disconnected' }}
  *   Unless the status is live, the snapshot is the last one that the phone saw.
@@ -37,10 +37,17 @@ export function useLiveSnapshot(serial) {
         onSessionEnded: () => queryClient.invalidateQueries(),
       });
       function reconnect() {
-        setStatus('connecting');
-        socket.reconnect();
+        if (!isInBackground()) {
+          setStatus('connecting');
+          socket.reconnect();
+        }
       }
-      const subscriptions = [networkStore.subscribe(reconnect), subscribeToForeground(reconnect)];
+      const subscriptions = [
+        networkStore.subscribe(reconnect),
+        subscribeToForeground(reconnect),
+        // Android keeps delivering messages in the background, which uses data and battery.
+        subscribeToBackground(socket.close),
+      ];
 
       return () => {
         subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useIsOnline } from '../context/services';
 import { useWorkspace } from '../context/workspace';
-import { buildPagedQuery, dropLaterPages } from '../queries/pagedQuery';
+import { buildPagedQuery, getLoadedItems, truncateList } from '../queries/pagedQuery';
 
 /** Returns one of the API's lists in the form that PagedList draws. `items` is undefined until loaded. */
 export function usePagedList(queryKey, fetchPage, filters) {
@@ -16,7 +16,7 @@ export function usePagedList(queryKey, fetchPage, filters) {
   function resetPages() {
     // Offline, the later pages could not be fetched again.
     if (isOnline) {
-      dropLaterPages(queryClient, queryKey);
+      truncateList(queryClient, queryKey, filters);
     }
   }
 
@@ -28,7 +28,7 @@ export function usePagedList(queryKey, fetchPage, filters) {
     ...buildPagedQuery(queryKey, fetchPage, filters),
     enabled: isFocused,
   });
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  const items = useMemo(() => query.data && getLoadedItems(query.data), [query.data]);
 
   return {
     items,

@@ -1,13 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useIsOnline } from '../context/services';
 import { usePendingActions, useWorkspace } from '../context/workspace';
-import { findCachedRecord } from '../queries/cachedRecords';
+import { findCachedRecord, removeCachedRecord } from '../queries/cachedRecords';
 import { mergePendingRecords, searchLocalRecords } from '../queries/listedRecords';
 import { getListQueryKey, getRecordQueryKey } from '../queries/queryKeys';
 import { AppError } from '../utils/errors';
+import { useFocusedQuery } from './useFocusedQuery';
 import { useIsResponseSlow } from './useIsResponseSlow';
 import { usePagedList } from './usePagedList';
 
@@ -49,19 +48,28 @@ export function useRecordList(resource, { search, status, attention, customerId 
 export function useRecord(resource, key) {
   const { api, queryClient } = useWorkspace();
   const actions = usePendingActions();
-  const isFocused = useIsFocused();
   const isLocal = resource.applyActions([], actions).some((record) => resource.hasKey(record, key));
   const {
     data: fetched,
     error,
     refetch,
-  } = useQuery({
+  } = useFocusedQuery({
     queryKey: getRecordQueryKey(resource, key),
     queryFn: () => resource.fetchRecord(api, key),
-    // A return to the screen refetches, since `lastSeenAt` ages while the screen is hidden.
-    enabled: isFocused && !isLocal,
+    enabled: !isLocal,
   });
   const isDeleted = error?.code === 'not_found' && !isLocal;
+
+  // A record that a colleague deleted leaves the cache once its error is off the screen.
+  useEffect(
+    () => () => {
+      const state = queryClient.getQueryState(getRecordQueryKey(resource, key));
+      if (state?.error?.code === 'not_found') {
+        removeCachedRecord(queryClient, resource, key);
+      }
+    },
+    [queryClient, resource, key],
+  );
 
   const data = useMemo(() => {
     const stored = isDeleted

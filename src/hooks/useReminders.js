@@ -4,10 +4,11 @@ import { useEffect } from 'react';
 
 import { useServices } from '../context/services';
 import { useWorkspace } from '../context/workspace';
+import { subscribeToForeground } from '../utils/appState';
 import { buildReminders } from '../utils/reminders';
 import { getLocalDate } from '../utils/time';
 
-/** Returns the query for the notification permission, which is read again on each foreground. */
+/** Returns the query for the notification permission, which `useReminders` keeps current. */
 export function useReminderPermission() {
   const { reminders } = useServices().adapters;
   return useQuery({
@@ -32,6 +33,8 @@ export function useReminders() {
   const isGranted = permission?.granted;
   const shouldAsk = calendar?.days.length > 0 && !isGranted && permission?.canAskAgain;
 
+  useEffect(() => subscribeToForeground(refetchPermission), [refetchPermission]);
+
   useEffect(() => {
     if (shouldAsk) {
       reminders.requestPermission().then(() => refetchPermission(), reportError);
@@ -39,9 +42,14 @@ export function useReminders() {
   }, [shouldAsk, reminders, refetchPermission, reportError]);
 
   useEffect(() => {
-    if (isGranted && calendar) {
-      reminders.replaceAll(buildReminders(calendar.days)).catch(reportError);
+    if (!isGranted || !calendar) {
+      return undefined;
     }
+    const scheduleReminders = () =>
+      reminders.replaceAll(buildReminders(calendar.days)).catch(reportError);
+    scheduleReminders();
+    // The soonest reminders also depend on the date and the time zone.
+    return subscribeToForeground(scheduleReminders);
   }, [isGranted, calendar, reminders, reportError]);
 
   useEffect(

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { useWorkspace } from '../context/workspace';
 import { getLocalDate } from '../utils/time';
+import { useFocusedQuery } from './useFocusedQuery';
 
 export function useSummary() {
   const { api } = useWorkspace();
-  return useQuery({ queryKey: ['summary'], queryFn: () => api.getSummary(getLocalDate()) });
+  return useFocusedQuery({ queryKey: ['summary'], queryFn: () => api.getSummary(getLocalDate()) });
 }

@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { getPhotosQueryKey, getRecordQueryKey } from './queryKeys';
+import { getRecordQueryKey } from './queryKeys';
 import { CUSTOMERS, DEVICES, VEHICLES } from './resources';
 
 /** Returns a resource's list and record queries that have data, least recently fetched first. */
@@ -56,7 +56,8 @@ export function removeCachedRecord(queryClient, resource, id) {
   );
 }
 
-function cacheRecord(queryClient, resource, record, key = record.id) {
+/** Stores a record, and replaces its copies in the cached lists. */
+export function cacheRecord(queryClient, resource, record, key = record.id) {
   updateCachedRecords(queryClient, resource, (records) =>
     records.map((other) => (other.id === record.id ? record : other)),
   );
@@ -86,40 +87,4 @@ function updateFittedDevice(vehicle, { serial, model, lastSeenAt, mapping }) {
   return vehicle.fittedDevice?.serial === serial
     ? { ...vehicle, fittedDevice: undefined }
     : vehicle;
-}
-
-/** Keeps a synced action's result, so that it stays on screen if the network is lost again. */
-export function cacheSyncedRecord(queryClient, { type, recordId, payload }, record) {
-  switch (type) {
-    case 'createCustomer':
-    case 'updateCustomer':
-      cacheRecord(queryClient, CUSTOMERS, record);
-      break;
-    case 'createVehicle':
-    case 'updateVehicle':
-      cacheRecord(queryClient, VEHICLES, record);
-      break;
-    case 'createInstallPhoto':
-      queryClient.setQueryData(getPhotosQueryKey(payload.mappingId), (list) => ({
-        items: [...(list?.items ?? []).filter(({ kind }) => kind !== record.kind), record],
-      }));
-      break;
-    case 'deleteInstallPhoto':
-      queryClient.setQueryData(getPhotosQueryKey(payload.mappingId), (list) => ({
-        items: (list?.items ?? []).filter(({ id }) => id !== recordId),
-      }));
-      break;
-    default:
-      queryClient.setQueryData(getRecordQueryKey(VEHICLES, payload.vehicleId), (vehicle) => {
-        const others = vehicle?.documents.filter(
-          ({ id }) => id !== recordId && id !== payload.replacesDocumentId,
-        );
-        return (
-          vehicle && {
-            ...vehicle,
-            documents: type === 'deleteDocument' ? others : [record, ...others],
-          }
-        );
-      });
-  }
 }

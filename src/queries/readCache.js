@@ -38,18 +38,8 @@ export function createReadCache(storage, key) {
       },
     },
   });
-  let isOpen = true;
   let unsubscribe;
-  const persister = createAsyncStoragePersister({
-    key,
-    serialize: serializeWithinLimit,
-    storage: {
-      getItem: (name) => storage.getItem(name),
-      removeItem: (name) => storage.removeItem(name),
-      // The persister throttles its writes, so one can come due after a sign-out.
-      setItem: (name, value) => isOpen && storage.setItem(name, value),
-    },
-  });
+  const persister = createAsyncStoragePersister({ storage, key, serialize: serializeWithinLimit });
   const persistOptions = {
     queryClient,
     persister,
@@ -73,7 +63,6 @@ export function createReadCache(storage, key) {
     },
 
     async clear() {
-      isOpen = false;
       unsubscribe?.();
       queryClient.clear();
       await persister.removeClient();

@@ -1,5 +1,5 @@
-import { cacheSyncedRecord } from '../queries/cachedRecords';
 import { createReadCache } from '../queries/readCache';
+import { cacheSyncedRecord, invalidateChangedQueries } from '../queries/syncedActions';
 import { createDraftsStore } from '../stores/drafts';
 import { createLiveSignalsStore } from '../stores/liveSignals';
 import { getOwnerKey } from '../stores/session';
@@ -32,7 +32,7 @@ export function createWorkspace(services, session) {
     send: (action, onProgress) => sendAction({ api, files: adapters.files }, action, onProgress),
     onSynced(action, record) {
       cacheSyncedRecord(queryClient, action, record);
-      queryClient.invalidateQueries();
+      invalidateChangedQueries(queryClient, action);
     },
   });
   let subscriptions = [];
@@ -70,7 +70,7 @@ export function createWorkspace(services, session) {
         createOwnValue('liveSignals').remove(),
         attachments.deleteUnusedFiles(listFilesInUse()),
         adapters.files.clearDownloads(),
-        adapters.reminders.replaceAll([]),
+        adapters.reminders.clearAll(),
       ]);
     },
   };

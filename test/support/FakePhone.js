@@ -1,11 +1,16 @@
 import { View } from 'react-native';
 
-const JPEG_FILE = { uri: 'file:///cache/scan.jpg', mime: 'image/jpeg', size: 1000 };
+export const JPEG_FILE = { uri: 'file:///cache/scan.jpg', mime: 'image/jpeg', size: 1000 };
+export const COMPRESSED_FILE = { ...JPEG_FILE, uri: 'file:///cache/compressed.jpg' };
 
 /** A phone whose storage, files and network outlive the app, and which a test controls. */
 export class FakePhone {
   storedItems = new Map();
+  secureItems = new Map();
   storedFiles = new Set();
+  deletedCacheUris = new Set();
+  reminderPermission = { granted: true };
+  reminderPromptCount = 0;
   scheduledReminders = [];
   reportedErrors = [];
   isStorageFull = false;
@@ -16,7 +21,6 @@ export class FakePhone {
   importDurationMs = 0;
   networkState = { isOnline: true, type: 'cellular' };
 
-  #secureItems = new Map();
   #networkListener = null;
   #launchCount = 0;
 
@@ -47,7 +51,7 @@ export class FakePhone {
 
     return {
       storage: createStorage(this.storedItems),
-      secureStorage: createStorage(this.#secureItems),
+      secureStorage: createStorage(this.secureItems),
       network: {
         subscribe: (listener) => {
           this.#networkListener = listener;
@@ -58,7 +62,8 @@ export class FakePhone {
       files: {
         pickDocument: async () => JPEG_FILE,
         compressImage: () =>
-          new Promise((resolve) => setTimeout(resolve, this.importDurationMs, JPEG_FILE)),
+          new Promise((resolve) => setTimeout(resolve, this.importDurationMs, COMPRESSED_FILE)),
+        deleteCacheFile: async (uri) => this.deletedCacheUris.add(uri),
         getStoredUri: async (name) => (this.storedFiles.has(name) ? `file:///${name}` : null),
         storeFile: whileAlive((uri, name) => this.storedFiles.add(name)),
         listStoredFiles: async () => [...this.storedFiles],
@@ -67,7 +72,13 @@ export class FakePhone {
         clearDownloads: async () => {},
       },
       reminders: {
-        getPermission: async () => ({ granted: true }),
+        getPermission: async () => this.reminderPermission,
+        requestPermission: async () => {
+          this.reminderPromptCount += 1;
+        },
+        clearAll: async () => {
+          this.scheduledReminders = [];
+        },
         replaceAll: async (reminders) => {
           this.scheduledReminders = reminders;
         },

@@ -27,17 +27,21 @@ export class FakeServer {
   /** Taken one per write: an HTTP status, a response, 'lostRequest' or 'lostResponse'. */
   faults = [];
   /** By path, a response body or a function of the query parameters that returns one. */
-  reads = { '/renewals/calendar': { days: [] } };
+  reads = { '/healthz': { status: 'ok' }, '/renewals/calendar': { days: [] } };
   latencyMs = 0;
+  /** Whether requests are dropped silently, so that each fails only at its timeout. */
+  isUnresponsive = false;
 
   #idempotencyKeys = new Set();
 
   constructor(phone) {
     axios.defaults.adapter = async (config) => {
-      const isReachable = phone.networkState.isOnline && !phone.isSignalLost;
+      const isReachable =
+        phone.networkState.isOnline && !phone.isSignalLost && !this.isUnresponsive;
       const response = isReachable ? this.#respond(config) : undefined;
-      if (this.latencyMs > 0) {
-        await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
+      const delayMs = this.isUnresponsive ? config.timeout : this.latencyMs;
+      if (delayMs > 0) {
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
       }
       if (!response || !phone.networkState.isOnline) {
         throw Object.assign(new Error('Network Error'), { config });
@@ -82,7 +86,7 @@ export class FakeServer {
     }
   }
 
-  #applyWrite({ method, url, data, headers, token }) {
+  #applyWrite({ method, url, data = '{}', headers, token }) {
     const fields = typeof data === 'string' ? JSON.parse(data) : Object.fromEntries(data);
     const id = fields.id ?? url.split('/').at(-1);
     const key = headers['Idempotency-Key'] ?? id;

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { createAppServices } from '../../src/services/appServices';
 import { createSessionStore } from '../../src/stores/session';
+import { installFakeAppState, setAppState } from './appState';
 import { FakePhone } from './FakePhone';
 import { buildSession, FakeServer } from './FakeServer';
 import { FakeSocket } from './FakeSocket';
@@ -62,6 +63,19 @@ export function restartApp(phone) {
   return launchApp(phone);
 }
 
+export async function setOnline(phone, isOnline) {
+  act(() => phone.setNetwork({ isOnline }));
+  await advanceSeconds(1);
+}
+
+/** Sends the app to the background for `seconds`, and then back to the foreground. */
+export async function suspendApp(seconds) {
+  act(() => setAppState('background'));
+  await advanceSeconds(seconds);
+  act(() => setAppState('active'));
+  await advanceSeconds(0.1);
+}
+
 export async function scanCode(payload) {
   fireEvent(screen.getByTestId('barcode-camera'), 'scan', payload);
   await advanceSeconds(1);
@@ -91,6 +105,7 @@ export async function renderApp(reads) {
     ...reads,
   });
   FakeSocket.install();
+  installFakeAppState();
   const { secureStorage } = phone.launchApp();
   await createSessionStore(secureStorage).getState().saveSession(buildSession('first'));
 

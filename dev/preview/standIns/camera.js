@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useSyncExternalStore } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { subscribeToForeground } from '../../../src/utils/appState';
 import { drawDocumentPhoto } from './drawDocumentPhoto';
 import { createFileInfo } from './files';
 import { subscribeToEvent } from './subscribeToEvent';
@@ -8,13 +9,8 @@ import { subscribeToEvent } from './subscribeToEvent';
 const getPermissionStatus = () =>
   localStorage.getItem('preview.cameraPermission') === 'denied' ? 'denied' : 'granted';
 
-function subscribeToAppState(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 function usePermission() {
-  const status = useSyncExternalStore(subscribeToAppState, getPermissionStatus);
+  const status = useSyncExternalStore(subscribeToForeground, getPermissionStatus);
   return { status, canAskAgain: status !== 'denied', request: async () => {} };
 }
 

@@ -21,6 +21,13 @@ async function replaceAll(newReminders) {
   localStorage.setItem(REMINDERS_KEY, JSON.stringify(futureReminders));
 }
 
+const clearAll = () => replaceAll([]);
 const subscribeToTaps = (listener) => subscribeToEvent('preview:reminder-tap', listener);
 
-export const reminders = { getPermission, requestPermission, replaceAll, subscribeToTaps };
+export const reminders = {
+  getPermission,
+  requestPermission,
+  replaceAll,
+  clearAll,
+  subscribeToTaps,
+};
