@@ -15,6 +15,12 @@ import {
 let phone;
 let server;
 
+async function prepareFitting() {
+  await pressText('Change Vehicle');
+  await scanCode(DEVICE.serial);
+  await pressText('Pick a vehicle', VEHICLE.registration);
+}
+
 beforeEach(async () => {
   jest.useFakeTimers();
   ({ phone, server } = await renderApp({ '/customers/customer': CUSTOMER }));
@@ -57,9 +63,7 @@ test("a customer's contact details stay when their vehicles fail to load", async
 });
 
 test('a response that arrives after its screen has closed does not replace Home', async () => {
-  await pressText('Change Vehicle');
-  await scanCode(DEVICE.serial);
-  await pressText('Pick a vehicle', VEHICLE.registration);
+  await prepareFitting();
   server.latencyMs = 5000;
   server.faults = [
     { status: 201, data: { id: 'mapping', vehicleId: VEHICLE.id, vehicle: VEHICLE } },
@@ -67,7 +71,28 @@ test('a response that arrives after its screen has closed does not replace Home'
   await pressText('Confirm fitting');
 
   await pressLabel('Go back');
-  await advanceSeconds(6);
+  await screen.findByText(`Fitted to ${VEHICLE.registration}`, {}, { timeout: 15_000 });
 
   expect(screen.getByText('Needs attention')).toBeOnTheScreen();
+});
+
+describe('a mapping change', () => {
+  beforeEach(prepareFitting);
+
+  test('says that it needs a connection after 6 seconds without a response', async () => {
+    server.isUnresponsive = true;
+
+    await pressText('Confirm fitting');
+    await advanceSeconds(6);
+
+    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  });
+
+  test('whose request was lost says that nothing was changed', async () => {
+    server.faults = ['lostRequest'];
+
+    await pressText('Confirm fitting');
+
+    expect(screen.getByText('Nothing was changed')).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,7 @@
 
 export function createOverviewApi(client) {
   return {
+    getHealth: (options) => client.get('/healthz', options),
     /** @returns {Promise<Schemas['Summary']>} */
     getSummary: (today) => client.get('/summary', { params: { today } }),
     /** @returns {Promise<Schemas['SearchResults']>} */

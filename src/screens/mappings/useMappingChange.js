@@ -3,6 +3,13 @@ import { useState } from 'react';
 import { useWorkspace } from '../../context/workspace';
 import { describeError } from '../../utils/errors';
 
+const REACHABILITY_TIMEOUT_MS = 6000;
+
+const UNREACHABLE_NOTICE = {
+  tone: 'warning',
+  title: 'Needs connection',
+  message: "The server can't be reached, so nothing was changed.",
+};
 const NOT_APPLIED_NOTICE = {
   tone: 'warning',
   title: 'Nothing was changed',
@@ -16,8 +23,10 @@ const UNCONFIRMED_NOTICE = {
 
 /** Runs changes that are never queued. After a lost response it allows no retry until it knows the outcome. */
 export function useMappingChange() {
-  const { queryClient } = useWorkspace();
+  const { api, queryClient } = useWorkspace();
   const [state, setState] = useState({ notice: null, checkOutcome: null });
+
+  const requireConnection = () => api.getHealth({ timeout: REACHABILITY_TIMEOUT_MS });
 
   function showOutcome(notice) {
     setState({ notice, checkOutcome: null });
@@ -27,6 +36,7 @@ export function useMappingChange() {
   async function checkOutcome(change, onApplied) {
     let record;
     try {
+      await requireConnection();
       record = await change.findResult();
     } catch {
       setState({ notice: UNCONFIRMED_NOTICE, checkOutcome: () => checkOutcome(change, onApplied) });
@@ -38,7 +48,7 @@ export function useMappingChange() {
     showOutcome(record ? null : NOT_APPLIED_NOTICE);
   }
 
-  async function runChange(change, onApplied) {
+  async function sendChange(change, onApplied) {
     let record;
     try {
       record = await change.send();
@@ -52,6 +62,14 @@ export function useMappingChange() {
       onApplied(record);
     }
     showOutcome(null);
+  }
+
+  // On an unresponsive link, the change itself would take longer to fail, with an unknown outcome.
+  function runChange(change, onApplied) {
+    return requireConnection().then(
+      () => sendChange(change, onApplied),
+      () => setState({ notice: UNREACHABLE_NOTICE, checkOutcome: null }),
+    );
   }
 
   return { ...state, runChange };
