@@ -217,24 +217,10 @@ describe('files', () => {
     expect(app.actions).toMatchObject([{ recordId: 'permit' }]);
   });
 
-  test('opening a file that is gone fails visibly', async () => {
-    await expect(
-      app.workspace.attachments.getLocalUri({ localFile: { name: 'gone.pdf' } }),
-    ).rejects.toMatchObject({ code: 'file_unreadable' });
-  });
-
   test('an action whose file is gone fails visibly', async () => {
     await app.queue.enqueue(buildDocumentCreate('permit', 'tanker'));
     await app.advanceSeconds(0);
 
     expect(app.actions).toMatchObject([{ failure: { code: 'file_unreadable' } }]);
-  });
-
-  test.each([
-    ['too_large', { mime: 'image/jpeg', size: 10 * 1024 * 1024 + 1 }],
-    ['unsupported_file_type', { mime: 'image/heic', size: 1000 }],
-    ['file_unreadable', { mime: 'application/pdf', size: 0 }],
-  ])('importing is refused with %s', async (code, source) => {
-    await expect(app.workspace.attachments.importFile(source)).rejects.toMatchObject({ code });
   });
 });

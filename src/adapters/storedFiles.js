@@ -10,6 +10,12 @@ async function storeFile(uri, fileName) {
   await new File(uri).copy(getFile(fileName), { overwrite: true });
 }
 
+/** Deletes the file that a picker, the camera or compression left at `uri`, if it exists. */
+async function deleteCacheFile(uri) {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 /** Resolves to the URI of a stored file, or null if it is missing. */
 async function getStoredUri(fileName) {
   const file = getFile(fileName);
@@ -36,6 +42,7 @@ async function createUploadPart(fileName, mime) {
 
 export const storedFiles = {
   storeFile,
+  deleteCacheFile,
   getStoredUri,
   listStoredFiles,
   deleteStoredFile,

@@ -17,6 +17,13 @@ test('keeps a stored file when the system empties the cache', async () => {
   expect(fileContents.get(await storedFiles.getStoredUri('permit.jpg'))).toBe('photo');
 });
 
+test('deletes the source of a stored file, and keeps the copy', async () => {
+  await storedFiles.storeFile(SOURCE_URI, 'permit.jpg');
+  await storedFiles.deleteCacheFile(SOURCE_URI);
+
+  expect([...fileContents.keys()]).toEqual(['file:///document/uploads/permit.jpg']);
+});
+
 test('overwrites a stored file of the same name', async () => {
   await storedFiles.storeFile(SOURCE_URI, 'permit.jpg');
   fileContents.set(SOURCE_URI, 'second photo');

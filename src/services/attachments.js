@@ -19,28 +19,26 @@ export function createAttachments({ apiUrl, getToken, ownerKey, files }) {
     downloadFile,
 
     /**
-     * Checks a picked or photographed file, compresses an image, and copies the result out of the
+     * Checks a picked or photographed file, compresses an image, and moves the result out of the
      * cache directory, which the system can empty at any time.
      *
      * @returns {Promise<{ name: string, mime: string, size: number }>}
      */
     async importFile(source) {
-      if (source.size === 0) {
-        throw new AppError('file_unreadable');
+      let prepared = source;
+      try {
+        assertImportable(source);
+        if (source.mime !== PDF_MIME) {
+          prepared = await files.compressImage(source.uri).catch(rejectWith('file_unreadable'));
+        }
+        const { uri, mime, size } = prepared;
+        const name = `${ownerKey}.${generateId()}.${EXTENSIONS[mime]}`;
+        await files.storeFile(uri, name).catch(rejectWith('storage_failed'));
+        return { name, mime, size };
+      } finally {
+        // These copies of a customer's document would otherwise remain after a sign-out.
+        await Promise.allSettled([source, prepared].map(({ uri }) => files.deleteCacheFile(uri)));
       }
-      if (source.size > MAX_FILE_BYTES) {
-        throw new AppError('too_large');
-      }
-      if (!EXTENSIONS[source.mime]) {
-        throw new AppError('unsupported_file_type');
-      }
-      const { uri, mime, size } =
-        source.mime === PDF_MIME
-          ? source
-          : await files.compressImage(source.uri).catch(rejectWith('file_unreadable'));
-      const name = `${ownerKey}.${generateId()}.${EXTENSIONS[mime]}`;
-      await files.storeFile(uri, name).catch(rejectWith('storage_failed'));
-      return { name, mime, size };
     },
 
     /** Returns a URI on the phone for a document or a photo, downloading it once if need be. */
@@ -65,6 +63,18 @@ export function createAttachments({ apiUrl, getToken, ownerKey, files }) {
       await Promise.all(unusedNames.map((name) => files.deleteStoredFile(name)));
     },
   };
+}
+
+function assertImportable(source) {
+  if (source.size === 0) {
+    throw new AppError('file_unreadable');
+  }
+  if (source.size > MAX_FILE_BYTES) {
+    throw new AppError('too_large');
+  }
+  if (!EXTENSIONS[source.mime]) {
+    throw new AppError('unsupported_file_type');
+  }
 }
 
 function rejectWith(code) {

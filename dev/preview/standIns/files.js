@@ -65,6 +65,7 @@ export const files = {
   pickDocument,
   compressImage,
   storeFile,
+  deleteCacheFile: async (uri) => URL.revokeObjectURL(uri),
   getStoredUri: uploads.getUri,
   listStoredFiles: uploads.listFiles,
   deleteStoredFile: uploads.deleteFile,
