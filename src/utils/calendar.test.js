@@ -92,6 +92,14 @@ describe.each([
   });
 });
 
+test('a document that expired on a day without a midnight is expired the next day', () => {
+  globalThis.setTimeZone('America/Santiago');
+
+  expect(getExpiryWarning('2024-09-08', Date.parse('2024-09-09T12:00-03:00'))).toMatchObject({
+    label: 'Expired',
+  });
+});
+
 describe("a reminder's content", () => {
   const now = Date.parse('2027-01-01T00:00Z');
 

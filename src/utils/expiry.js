@@ -4,6 +4,11 @@ import { formatCount } from './text';
 
 export const NOTICE_DAYS = 30;
 
+// The result is rounded, because in some zones the first day of summer time starts at 01:00.
+function countDaysUntil(date, now) {
+  return Math.round(dayjs(date).diff(dayjs(now).startOf('day'), 'day', true));
+}
+
 /**
  * Returns the warning for a document, or null while it has over 30 days left. A document is valid
  * through its expiry date.
@@ -11,7 +16,7 @@ export const NOTICE_DAYS = 30;
  * @param {string | null} expiresOn A calendar date, YYYY-MM-DD.
  */
 export function getExpiryWarning(expiresOn, now = Date.now()) {
-  const daysLeft = expiresOn ? dayjs(expiresOn).diff(dayjs(now).startOf('day'), 'day') : Infinity;
+  const daysLeft = expiresOn ? countDaysUntil(expiresOn, now) : Infinity;
   if (daysLeft < 0) {
     return { tone: 'error', label: 'Expired' };
   }
