@@ -1,0 +1,50 @@
+import { SyncHarness } from './support/SyncHarness';
+
+let app;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  app = await SyncHarness.start();
+});
+
+describe('a corrupt stored value', () => {
+  // The query persister logs a failed restore.
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+  });
+
+  test.each([
+    'readCache.dealer.first',
+    'liveSignals.dealer.first',
+    'drafts.dealer.first',
+    'serverClock',
+  ])('under %s does not block start-up', async (key) => {
+    app.phone.storedItems.set(key, '{"truncated');
+
+    await app.restartApp();
+
+    expect(app.workspace).not.toBeNull();
+  });
+
+  test('in the read cache is replaced by later responses', async () => {
+    app.phone.storedItems.set('readCache.dealer.first', '{"truncated');
+    await app.restartApp();
+
+    app.workspace.queryClient.setQueryData(['summary'], 'Lakeside Logistics');
+    await app.advanceSeconds(5);
+
+    expect(app.phone.storedItems.get('readCache.dealer.first')).toContain('Lakeside');
+  });
+});
+
+test('a queue in an unknown format stops the app from opening, so that it is not overwritten', async () => {
+  app.phone.storedItems.set('pendingActions.dealer.first', '{"version":2,"value":[]}');
+
+  await app.restartApp();
+
+  expect(app.services.workspaceStore.getState()).toMatchObject({
+    workspace: null,
+    openError: expect.any(Error),
+  });
+});
