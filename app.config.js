@@ -9,6 +9,9 @@ const {
 
 const { version } = require('./package.json');
 
+// Each store refuses an upload whose build number it has already seen.
+const BUILD_NUMBER = 1;
+
 const BRAND_COLOR = '#DC2626';
 const DARK_ACCENT_COLOR = '#FCA5A5';
 const DARK_BACKGROUND_COLOR = '#0F172A';
@@ -16,7 +19,7 @@ const DARK_BACKGROUND_COLOR = '#0F172A';
 const ANDROID_PERMISSIONS = [
   'android.permission.INTERNET', // API requests
   'android.permission.ACCESS_NETWORK_STATE', // Offline detection
-  'android.permission.CAMERA', // Barcodes and document photos
+  'android.permission.CAMERA', // Barcodes, and photos of documents and installs
   'android.permission.VIBRATE', // Haptic feedback
   'android.permission.POST_NOTIFICATIONS', // Renewal reminders
   'android.permission.RECEIVE_BOOT_COMPLETED', // Rescheduling reminders after a restart
@@ -106,10 +109,12 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'com.trackwright.installer',
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: 'com.trackwright.installer',
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -128,7 +133,7 @@ module.exports = {
       'expo-camera',
       {
         cameraPermission:
-          'Trackwright uses the camera to scan device labels and photograph vehicle documents.',
+          'Trackwright uses the camera to scan barcodes, and to photograph documents and installs.',
         microphonePermission: false,
         recordAudioAndroid: false,
       },
