@@ -2,10 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { useToneColors } from '../hooks/useColors';
-import { describeError } from '../utils/errors';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { CloudOff, RefreshCw, SearchX, TriangleAlert } from './icons';
 
 const RINGS = [
   { scale: 1, opacity: 0.25 },
@@ -38,50 +36,6 @@ export function EmptyState({ icon: Icon, tone = 'error', title, message, action 
       </AppText>
       {action && <Button {...action} style={styles.action} />}
     </View>
-  );
-}
-
-export function NoMatchState({ search, message = 'Check the spelling, or try fewer characters.' }) {
-  return (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title={`No match for “${search}”`}
-      message={message}
-    />
-  );
-}
-
-export function ErrorState({ error, onRetry }) {
-  const action = { label: 'Try again', icon: RefreshCw, variant: 'secondary', onPress: onRetry };
-  if (error.code === 'offline') {
-    return (
-      <EmptyState
-        icon={CloudOff}
-        tone="warning"
-        title="Not saved on this phone"
-        message="This loads when you have a connection."
-        action={action}
-      />
-    );
-  }
-  if (error.code === 'not_found') {
-    return (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title="No longer here"
-        message="This record has been deleted."
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon={TriangleAlert}
-      title="Couldn't load this"
-      message={describeError(error)}
-      action={action}
-    />
   );
 }
 

@@ -3,9 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS, SPACING } from '../constants/theme';
 import { useIsOnline } from '../context/services';
-import { describeError } from '../utils/errors';
-import { NoMatchState } from './EmptyState';
-import { Notice } from './Notice';
+import { NoMatchState } from './NoMatchState';
+import { OutdatedNotice } from './OutdatedNotice';
 import { Placeholder } from './Placeholder';
 import { PullToRefresh } from './PullToRefresh';
 
@@ -22,12 +21,17 @@ export function PagedList({
   renderItem,
   getKey = (item) => item.id,
   search,
+  noMatchMessage,
   emptyState,
   header,
 }) {
   const insets = useSafeAreaInsets();
   const isOutdated = useIsOnline() && Boolean(list.error && list.items);
-  const stateWithoutItems = search ? <NoMatchState search={search} /> : emptyState;
+  const stateWithoutItems = search ? (
+    <NoMatchState search={search} message={noMatchMessage} />
+  ) : (
+    emptyState
+  );
 
   return (
     <FlatList
@@ -46,19 +50,14 @@ export function PagedList({
       ListHeaderComponent={
         isOutdated || header ? (
           <View style={styles.header}>
-            {isOutdated && (
-              <Notice
-                tone="warning"
-                title="This list may be out of date"
-                message={describeError(list.error)}
-                action={{ label: 'Try again', onPress: list.refetch }}
-              />
-            )}
+            {isOutdated && <OutdatedNotice query={list} subject="list" />}
             {header}
           </View>
         ) : null
       }
-      ListEmptyComponent={list.items ? stateWithoutItems : <Placeholder query={list} />}
+      ListEmptyComponent={
+        list.items ? stateWithoutItems : <Placeholder query={list} isSection={Boolean(header)} />
+      }
       ListFooterComponent={
         list.hasMore && !list.error ? (
           <ActivityIndicator aria-label="Loading more" color={FIXED_COLORS.brand} />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { ActionSheet } from '../../components/ActionSheet';
 import { DateDialog } from '../../components/DateDialog';
-import { FilterChips } from '../../components/FilterChips';
+import { ChipRow, FilterChip } from '../../components/FilterChips';
 import {
   Calendar,
   CalendarDays,
@@ -49,40 +49,22 @@ export function ActivityFilters({ installer, period, onInstallerChange, onPeriod
     { icon: CalendarSearch, title: 'Pick a day', onPress: () => setIsPickerOpen(true) },
   ];
 
-  const renderChips = (openInstallers, openPeriods) => (
-    <FilterChips
-      chips={[
-        {
-          key: 'installer',
-          icon: User,
-          label: installer?.name ?? 'All installers',
-          isSelected: Boolean(installer),
-          onPress: openInstallers,
-        },
-        {
-          key: 'period',
-          icon: Calendar,
-          label: period?.label ?? 'Any date',
-          isSelected: Boolean(period),
-          onPress: openPeriods,
-        },
-      ]}
-    />
-  );
-
   return (
     <>
-      <ActionSheet
-        title="Installer"
-        actions={installerActions}
-        renderTrigger={(openInstallers) => (
-          <ActionSheet
-            title="Date"
-            actions={periodActions}
-            renderTrigger={(openPeriods) => renderChips(openInstallers, openPeriods)}
-          />
-        )}
-      />
+      <ChipRow>
+        <FilterMenu
+          title="Installer"
+          icon={User}
+          selection={installer?.name}
+          actions={installerActions}
+        />
+        <FilterMenu
+          title="Date"
+          icon={Calendar}
+          selection={period?.label}
+          actions={periodActions}
+        />
+      </ChipRow>
       {isPickerOpen && (
         <DateDialog
           title="Pick a day"
@@ -92,5 +74,23 @@ export function ActivityFilters({ installer, period, onInstallerChange, onPeriod
         />
       )}
     </>
+  );
+}
+
+/** A chip that opens its choices. The first of `actions` clears the filter. */
+function FilterMenu({ title, icon, selection, actions }) {
+  return (
+    <ActionSheet
+      title={title}
+      actions={actions}
+      renderTrigger={(open) => (
+        <FilterChip
+          icon={icon}
+          label={selection ?? actions[0].title}
+          isSelected={Boolean(selection)}
+          onPress={open}
+        />
+      )}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
+import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { PHOTO_KIND_LABELS } from '../../constants/labels';
 import { SPACING } from '../../constants/theme';
@@ -15,7 +16,7 @@ export function InstallPhotos({ mappingId, registration }) {
   const { api, queue } = useWorkspace();
   const confirm = useConfirm();
   const actions = usePendingActions();
-  const { data } = useQuery({
+  const { data, isLoadingError, refetch } = useQuery({
     queryKey: getPhotosQueryKey(mappingId),
     queryFn: () => api.listInstallPhotos(mappingId),
   });
@@ -54,6 +55,14 @@ export function InstallPhotos({ mappingId, registration }) {
   return (
     <>
       <SectionHeader title="Install photos" />
+      {isLoadingError && (
+        <Notice
+          tone="neutral"
+          title="Earlier photos didn't load"
+          message="A new photo replaces any earlier one."
+          action={{ label: 'Try again', onPress: refetch }}
+        />
+      )}
       <View style={styles.slots}>
         {Object.entries(PHOTO_KIND_LABELS).map(([kind, label]) => {
           const photo = photos.find((other) => other.kind === kind);

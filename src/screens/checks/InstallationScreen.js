@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card, RowGroup } from '../../components/Card';
@@ -11,7 +10,6 @@ import { DeviceRow, VehicleRow } from '../../components/recordRows';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SPACING } from '../../constants/theme';
 import { useWorkspace } from '../../context/workspace';
 import { usePagedList } from '../../hooks/usePagedList';
 import { describeMappingPeriod } from '../../utils/mappings';
@@ -40,12 +38,14 @@ export function InstallationScreen({ navigation, route }) {
   if (!mapping) {
     return <PlaceholderScreen title={TITLE} query={query} />;
   }
+  const openVehicle = () => navigation.navigate('VehicleDetail', { vehicleId: mapping.vehicleId });
   const header = (
-    <View style={styles.header}>
+    <>
       <RowGroup>
         <VehicleRow
           vehicle={mapping.vehicle}
           badge={mapping.vehicle.deleted && <Badge icon={Trash} label="Deleted" />}
+          onPress={mapping.vehicle.deleted ? undefined : openVehicle}
         />
         <DeviceRow
           device={{ serial: mapping.deviceSerial }}
@@ -56,7 +56,7 @@ export function InstallationScreen({ navigation, route }) {
       </RowGroup>
       <InstallPhotos mappingId={mappingId} registration={mapping.vehicle.registration} />
       <SectionHeader title="Install checks" />
-    </View>
+    </>
   );
 
   return (
@@ -96,5 +96,3 @@ function CheckCard({ check, onPress }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: SPACING.md } });

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Package } from '../../components/icons';
+import { OutdatedNotice } from '../../components/OutdatedNotice';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { VehicleRow } from '../../components/recordRows';
 import { Screen } from '../../components/Screen';
@@ -33,6 +34,7 @@ export function DeviceHistoryScreen({ navigation, route }) {
   return (
     <Screen {...screenProps}>
       <ScrollContent onRefresh={query.refetch}>
+        <OutdatedNotice query={query} subject="history" />
         {mappings.length === 0 && (
           <EmptyState
             icon={Package}

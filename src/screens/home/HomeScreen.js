@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ConnectivityBanner } from '../../components/ConnectivityBanner';
 import { Grid } from '../../components/Grid';
 import { ArrowLeftRight, Cpu, Truck, Users } from '../../components/icons';
+import { OutdatedNotice } from '../../components/OutdatedNotice';
 import { Placeholder } from '../../components/Placeholder';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -70,9 +71,12 @@ export function HomeScreen({ navigation }) {
         </Grid>
         <SectionHeader title="Needs attention" />
         {summary ? (
-          <AttentionList summary={summary} />
+          <>
+            <OutdatedNotice query={{ error, refetch }} subject="list" />
+            <AttentionList summary={summary} />
+          </>
         ) : (
-          <Placeholder query={{ error, refetch }} rowCount={3} />
+          <Placeholder query={{ error, refetch }} rowCount={3} isSection />
         )}
       </ScrollContent>
     </View>

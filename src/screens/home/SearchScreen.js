@@ -1,9 +1,9 @@
 import { RowGroup } from '../../components/Card';
 import { CustomerListItem } from '../../components/CustomerListItem';
 import { DeviceListItem } from '../../components/DeviceListItem';
-import { NoMatchState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Cpu, ScanLine, Truck, Users } from '../../components/icons';
+import { NoMatchState } from '../../components/NoMatchState';
 import { Placeholder } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';

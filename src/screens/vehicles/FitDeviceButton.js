@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/Button';
-import { CloudOff, Link } from '../../components/icons';
+import { CloudUpload, Link } from '../../components/icons';
 import { usePendingActions } from '../../context/workspace';
 import { getBlockedActions } from '../../sync/actionOrder';
 
@@ -26,6 +26,6 @@ export function FitDeviceButton({ vehicle, scannedSerials }) {
   return isBlocked || vehicle.syncState === 'failed' ? (
     <Button label="Fix the failed sync" onPress={() => navigation.navigate('PendingSync')} />
   ) : (
-    <Button label="Needs connection" icon={CloudOff} disabled />
+    <Button label="Fit device once synced" icon={CloudUpload} needsConnection disabled />
   );
 }

@@ -4,6 +4,7 @@ import { RowGroup } from '../../components/Card';
 import { DetailList } from '../../components/DetailList';
 import { IconButton } from '../../components/IconButton';
 import { Link, Pencil, Unlink } from '../../components/icons';
+import { OutdatedNotice } from '../../components/OutdatedNotice';
 import { Placeholder } from '../../components/Placeholder';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { DeviceRow } from '../../components/recordRows';
@@ -55,12 +56,18 @@ export function VehicleDetailScreen({ navigation, route }) {
       }
     >
       <ScrollContent onRefresh={query.refetch}>
+        {vehicle.documents && !vehicle.isLocal && (
+          <OutdatedNotice query={query} subject="vehicle" />
+        )}
         <VehicleCard vehicle={vehicle} scannedSerial={scannedSerials?.[0]} />
         {/* A vehicle that is known only from a list has no documents or mappings yet. */}
         {vehicle.documents ? (
           <DocumentList vehicle={vehicle} />
         ) : (
-          <Placeholder query={query} rowCount={2} />
+          <>
+            <SectionHeader title="Documents and history" />
+            <Placeholder query={query} rowCount={2} isSection />
+          </>
         )}
         {vehicle.mappings?.length > 0 && (
           <MappingHistory
