@@ -9,7 +9,7 @@ import { Camera } from './icons';
 import { Touchable } from './Touchable';
 
 /** A full-screen camera. It closes once `onCapture` has dealt with the photo. */
-export function PhotoCapture({ title, onCapture, onClose }) {
+export function PhotoCapture({ title, alternative, onCapture, onClose }) {
   const { PhotoCamera } = useAdapters().camera;
   const cameraRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
@@ -22,7 +22,7 @@ export function PhotoCapture({ title, onCapture, onClose }) {
   return (
     <CameraOverlay title={title} onClose={onClose}>
       <CameraFrame
-        alternative="You can also go back and choose a file."
+        alternative={alternative}
         renderCamera={(cameraProps) => (
           <PhotoCamera {...cameraProps} ref={cameraRef} onReady={() => setIsReady(true)} />
         )}

@@ -1,12 +1,9 @@
-import { DOCUMENT_KIND_LABELS, FIELD_LABELS } from '../../constants/labels';
+import { FIELD_LABELS } from '../../constants/labels';
 import { joinWords } from '../../utils/text';
+import { nameDocument } from '../documents/nameDocument';
 
 const listFields = ({ changedFields }) =>
   joinWords(changedFields.map((name) => FIELD_LABELS[name]));
-const nameDocument = ({ documentKind }) =>
-  documentKind === 'other'
-    ? 'a document'
-    : `the ${DOCUMENT_KIND_LABELS[documentKind].toLowerCase()} document`;
 const nameRole = ({ memberRole }) => (memberRole === 'admin' ? 'an admin' : 'an installer');
 
 const SENTENCES = {
@@ -21,11 +18,14 @@ const SENTENCES = {
   vehicle_transferred: (details) =>
     `Transferred ${details.registration} from ${details.previousCustomerName} to ${details.customerName}`,
   vehicle_deleted: (details) => `Deleted ${details.registration} of ${details.customerName}`,
-  document_added: (details) => `Added ${nameDocument(details)} to ${details.registration}`,
-  document_replaced: (details) => `Replaced ${nameDocument(details)} of ${details.registration}`,
+  document_added: (details) =>
+    `Added ${nameDocument(details.documentKind)} to ${details.registration}`,
+  document_replaced: (details) =>
+    `Replaced ${nameDocument(details.documentKind)} of ${details.registration}`,
   document_updated: (details) =>
-    `Changed the expiry of ${nameDocument(details)} of ${details.registration}`,
-  document_deleted: (details) => `Deleted ${nameDocument(details)} of ${details.registration}`,
+    `Changed the expiry of ${nameDocument(details.documentKind)} of ${details.registration}`,
+  document_deleted: (details) =>
+    `Deleted ${nameDocument(details.documentKind)} of ${details.registration}`,
   device_added: (details) => `Added ${details.deviceSerial} to stock`,
   device_installed: (details) => `Fitted ${details.deviceSerial} to ${details.registration}`,
   device_moved: (details) =>

@@ -63,6 +63,7 @@ export function PhotoSlot({ label, photo, onFile, onDelete }) {
       {isCameraOpen && (
         <PhotoCapture
           title={`${label} photo`}
+          alternative="Install photos are optional."
           onCapture={(source) => attachments.importFile(source).then(onFile)}
           onClose={() => setIsCameraOpen(false)}
         />

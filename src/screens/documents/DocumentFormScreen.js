@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Inline } from '../../components/Inline';
 import { Notice } from '../../components/Notice';
-import { Plate } from '../../components/Plate';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { showSavedToast } from '../../components/toasts';
+import { VehicleCaption } from '../../components/VehicleCaption';
+import { DOCUMENT_KIND_LABELS } from '../../constants/labels';
 import { useWorkspace } from '../../context/workspace';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { validateExpiry } from '../../utils/validation';
@@ -34,20 +33,18 @@ export function DocumentFormScreen({ navigation, route }) {
     <Screen
       title={replacesDocumentId ? 'Replace document' : 'Add document'}
       headerContent={
-        <Inline>
-          <Plate registration={registration} />
-        </Inline>
+        <VehicleCaption registration={registration} text={DOCUMENT_KIND_LABELS[kind]} />
       }
       footer={<Button label="Save document" disabled={!document} onPress={saveDocument} />}
     >
       <ScrollContent>
         <DocumentEditor
+          large
           kind={kind}
           document={document}
           showsErrors={showsErrors}
           onChange={setDocument}
         />
-        <AppText variant="caption">A photo, or a JPEG, PNG or PDF file of up to 10 MB.</AppText>
         {replacesDocumentId && (
           <Notice tone="info" title="The old copy is deleted once this one is saved" />
         )}

@@ -1,19 +1,16 @@
 import { useState } from 'react';
 
 import { OverflowMenu } from '../../components/ActionSheet';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DateDialog } from '../../components/DateDialog';
 import { CalendarX, Trash } from '../../components/icons';
-import { Inline } from '../../components/Inline';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
-import { Plate } from '../../components/Plate';
 import { Screen } from '../../components/Screen';
-import { ExpiryBadge } from '../../components/statusBadges';
+import { DocumentBadge } from '../../components/statusBadges';
 import { showSavedToast, showSuccessToast } from '../../components/toasts';
+import { VehicleCaption } from '../../components/VehicleCaption';
 import { DOCUMENT_KIND_LABELS } from '../../constants/labels';
-import { FIXED_COLORS } from '../../constants/theme';
 import { useConfirm } from '../../context/confirmation';
 import { usePendingActions, useWorkspace } from '../../context/workspace';
 import { useRecord } from '../../hooks/useRecords';
@@ -22,6 +19,7 @@ import { applyDocumentActions } from '../../sync/pendingRecords';
 import { formatDate } from '../../utils/time';
 import { requiresExpiry } from '../../utils/validation';
 import { DocumentViewer } from './DocumentViewer';
+import { nameDocument } from './nameDocument';
 
 export function DocumentScreen({ navigation, route }) {
   const { vehicleId, documentId } = route.params;
@@ -64,7 +62,7 @@ export function DocumentScreen({ navigation, route }) {
   async function deleteDocument() {
     if (
       await confirm({
-        title: `Delete this ${label.toLowerCase()} of ${registration}?`,
+        title: `Delete ${nameDocument(kind)} of ${registration}?`,
         message: "This can't be undone.",
         confirmLabel: 'Delete',
       })
@@ -93,19 +91,21 @@ export function DocumentScreen({ navigation, route }) {
         />
       }
       headerContent={
-        <Inline>
-          <Plate registration={registration} />
-          <AppText variant="caption" color={FIXED_COLORS.mutedOnDark}>
-            {expiresOn ? formatDate(expiresOn) : 'No expiry'}
-          </AppText>
-          <ExpiryBadge expiresOn={expiresOn} />
-        </Inline>
+        <VehicleCaption
+          registration={registration}
+          text={expiresOn ? `Until ${formatDate(expiresOn)}` : 'No expiry'}
+          badge={<DocumentBadge document={document} />}
+        />
       }
       footer={
         <ButtonRow
           even
           secondary={
-            <Button label="Change date" variant="secondary" onPress={() => setIsPickerOpen(true)} />
+            <Button
+              label={expiresOn ? 'Change date' : 'Set expiry'}
+              variant="secondary"
+              onPress={() => setIsPickerOpen(true)}
+            />
           }
           primary={
             <Button
