@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
-import { useIsOnline } from '../context/services';
 import { useAsyncHandler } from '../hooks/useAsyncHandler';
+import { ActionRow } from './ActionRow';
 import { IconButton } from './IconButton';
 import { EllipsisVertical } from './icons';
-import { Row } from './Row';
 import { Sheet } from './Sheet';
 
 /**
@@ -14,10 +13,9 @@ import { Sheet } from './Sheet';
  *
  * @param {object} props
  * @param {(open: () => void) => React.ReactNode} props.renderTrigger
- * @param {(object | false)[]} props.actions Row props, with `needsConnection` or `disabledReason`.
+ * @param {(object | false)[]} props.actions The props of each ActionRow.
  */
 export function ActionSheet({ title, header, actions, renderTrigger }) {
-  const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
   const [runAction] = useAsyncHandler((onPress) => {
     setIsOpen(false);
@@ -31,25 +29,14 @@ export function ActionSheet({ title, header, actions, renderTrigger }) {
         <Sheet title={title} onClose={() => setIsOpen(false)}>
           {header}
           <View style={styles.actions}>
-            {actions
-              .filter(Boolean)
-              .map(({ needsConnection, disabledReason, onPress, ...rowProps }) => {
-                const reason =
-                  disabledReason || (needsConnection && !isOnline && 'Needs connection');
-                return (
-                  <View key={rowProps.key ?? rowProps.title} style={reason && styles.disabled}>
-                    <Row
-                      icon={rowProps.icon}
-                      tone={rowProps.tone}
-                      title={rowProps.title}
-                      subtitle={reason || rowProps.subtitle}
-                      trailing={null}
-                      disabled={Boolean(reason)}
-                      onPress={() => runAction(onPress)}
-                    />
-                  </View>
-                );
-              })}
+            {actions.filter(Boolean).map(({ key, onPress, ...rowProps }) => (
+              <ActionRow
+                key={key ?? rowProps.title}
+                {...rowProps}
+                trailing={null}
+                onPress={() => runAction(onPress)}
+              />
+            ))}
           </View>
         </Sheet>
       )}
@@ -71,5 +58,4 @@ export function OverflowMenu(props) {
 
 const styles = StyleSheet.create({
   actions: { marginHorizontal: -SPACING.md },
-  disabled: { opacity: 0.6 },
 });

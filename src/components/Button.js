@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
  * While an async `onPress` runs, the button shows a spinner and ignores taps.
  *
  * @param {object} props
- * @param {'primary' | 'secondary' | 'link'} [props.variant]
+ * @param {'primary' | 'secondary' | 'secondaryOnDark' | 'link'} [props.variant]
  * @param {boolean} [props.needsConnection] For an action that is never queued.
  */
 export function Button({ needsConnection, ...props }) {
@@ -35,6 +35,7 @@ function ButtonView({
   const { color, ...surface } = {
     primary: { color: FIXED_COLORS.white, backgroundColor: FIXED_COLORS.brand },
     secondary: { color: colors.text, borderColor: colors.outline, borderWidth: 1 },
+    secondaryOnDark: { color: FIXED_COLORS.white, backgroundColor: FIXED_COLORS.lightOverlay },
     link: { color: disabled ? colors.secondaryText : colors.error },
     disabled: { color: colors.neutral, backgroundColor: colors.neutralTint },
   }[disabled && variant !== 'link' ? 'disabled' : variant];

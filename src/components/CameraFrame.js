@@ -26,10 +26,14 @@ export function CameraFrame({ renderCamera, renderOverlay, alternative }) {
     return (
       <CameraUnavailable
         title="Camera access is off"
-        message={`Allow it to use the camera here. ${alternative}`}
+        message={`Allow Trackwright to use the camera. ${alternative}`}
       >
         {permission.canAskAgain && <Button label="Allow camera" onPress={permission.request} />}
-        <Button label="Open settings" onPress={links.openSettings} />
+        <Button
+          label="Open settings"
+          variant={permission.canAskAgain ? 'secondaryOnDark' : 'primary'}
+          onPress={links.openSettings}
+        />
       </CameraUnavailable>
     );
   }
@@ -44,7 +48,7 @@ export function CameraFrame({ renderCamera, renderOverlay, alternative }) {
         <IconButton
           icon={torch ? FlashlightOff : Flashlight}
           label={torch ? 'Turn torch off' : 'Turn torch on'}
-          color={torch ? FIXED_COLORS.ink : FIXED_COLORS.white}
+          color={torch ? FIXED_COLORS.ink : undefined}
           onPress={() => setTorch(!torch)}
           style={[styles.torch, torch && styles.litTorch]}
         />,

@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../hooks/useColors';
 import { Button } from './Button';
@@ -9,8 +10,9 @@ import { ScrollContent } from './ScrollContent';
 
 export function CrashScreen({ onRetry, onSignOut }) {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+    <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       <StatusBar style="auto" />
       <ScrollContent>
         <EmptyState

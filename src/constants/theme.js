@@ -4,6 +4,8 @@ export const RADIUS = { control: 10, card: 12, tile: 16, sheet: 24, pill: 999 };
 
 export const TOUCH_TARGET = 48;
 
+export const NARROW_SCREEN_WIDTH = 360;
+
 export const FONTS = {
   regular: 'Inter_400Regular',
   semiBold: 'Inter_600SemiBold',
@@ -57,7 +59,7 @@ export const LIGHT_COLORS = {
   card: '#FFFFFF',
   searchField: '#FFFFFF',
   border: '#E5E7EB',
-  outline: '#A8AFBA',
+  outline: '#8B93A1',
   text: '#111827',
   secondaryText: '#4B5563',
   staleText: '#6B7280',

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { ActionRow } from '../../components/ActionRow';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { RowGroup } from '../../components/Card';
@@ -95,7 +96,8 @@ function PassedCheck({ check, summary, isNew, navigation }) {
         {summary}
         <InstallPhotos mappingId={check.mappingId} registration={check.facts.registration} />
         <RowGroup>
-          <Row
+          <ActionRow
+            needsConnection
             icon={Mail}
             title="E-mail the certificate"
             subtitle={`To ${customerName}`}

@@ -6,7 +6,13 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { ScanLine, Search } from '../../components/icons';
 import { Touchable } from '../../components/Touchable';
-import { FIXED_COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
+import {
+  FIXED_COLORS,
+  NARROW_SCREEN_WIDTH,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../constants/theme';
 import { useProfile } from '../../context/workspace';
 import { useColors } from '../../hooks/useColors';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -23,7 +29,7 @@ function getGreeting(now) {
 
 // The longest greeting must fit on one line, beside the sync count and the user menu.
 function getGreetingFontSize(screenWidth) {
-  if (screenWidth < 360) {
+  if (screenWidth < NARROW_SCREEN_WIDTH) {
     return 16;
   }
   return screenWidth < 390 ? 21 : 24;
@@ -75,7 +81,9 @@ export function HomeHeader() {
         >
           <Search size={20} color={colors.secondaryText} />
           <AppText secondary numberOfLines={1} style={styles.fill}>
-            Serial, registration or customer
+            {width < NARROW_SCREEN_WIDTH
+              ? 'Serial, plate or customer'
+              : 'Serial, registration or customer'}
           </AppText>
         </Touchable>
         <IconButton

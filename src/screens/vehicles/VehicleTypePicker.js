@@ -5,10 +5,9 @@ import { AppText } from '../../components/AppText';
 import { VEHICLE_TYPE_ICONS } from '../../components/icons';
 import { Touchable } from '../../components/Touchable';
 import { VEHICLE_TYPE_LABELS } from '../../constants/labels';
-import { FIXED_COLORS, RADIUS, SPACING } from '../../constants/theme';
+import { FIXED_COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 
-const MIN_OPTION_WIDTH = 47;
 const SHORT_LABELS = { ...VEHICLE_TYPE_LABELS, two_wheeler: '2-wheel' };
 
 export function VehicleTypePicker({ control }) {
@@ -33,7 +32,7 @@ export function VehicleTypePicker({ control }) {
             onPress={() => {
               field.onChange(type);
             }}
-            style={[styles.option, surface, { flexBasis: MIN_OPTION_WIDTH * fontScale }]}
+            style={[styles.option, surface, { flexBasis: TOUCH_TARGET * fontScale }]}
           >
             <Icon size={22} color={color} />
             <AppText variant="badge" color={color} numberOfLines={1} style={styles.label}>
@@ -50,7 +49,8 @@ const styles = StyleSheet.create({
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.xs,
+    // Five touch targets must fit on one line at 320 dp.
+    gap: 3,
     marginTop: SPACING.xs,
   },
   label: { fontSize: 11.5, letterSpacing: -0.4 },
