@@ -12,6 +12,7 @@ import { useAdapters } from '../../context/services';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { describeError } from '../../utils/errors';
+import { formatMobile } from '../../utils/text';
 import {
   normalizeEmail,
   parseMobile,
@@ -24,15 +25,16 @@ import {
  * @param {object} props
  * @param {(fields: object) => Promise<object>} props.onSave Resolves to the customer's id and name.
  * @param {(customer: object) => void} props.onSaved
- * @param {(customerId: string) => void} [props.onOpenExisting] Replaces opening the duplicate's details.
+ * @param {(customerId: string) => Promise<object>} [props.fetchExisting] Resolves to the customer who
+ *   already has the e-mail. With it, "Open" closes the form and passes them to `onSaved`.
  */
-export function CustomerForm({ title, customer, emailHint, onSave, onSaved, onOpenExisting }) {
+export function CustomerForm({ title, customer, emailHint, onSave, onSaved, fetchExisting }) {
   const navigation = useNavigation();
   const regionCode = useAdapters().locale.getRegionCode();
   const form = useForm({
     defaultValues: {
       name: customer?.name ?? '',
-      mobile: customer?.mobile ?? '',
+      mobile: customer ? formatMobile(customer.mobile) : '',
       email: customer?.email ?? '',
       company: customer?.company ?? '',
     },
@@ -60,11 +62,9 @@ export function CustomerForm({ title, customer, emailHint, onSave, onSaved, onOp
 
   function openExisting() {
     const { customerId } = error.details;
-    if (!onOpenExisting) {
-      return navigation.push('CustomerDetail', { customerId });
-    }
-    allowLeaving();
-    return onOpenExisting(customerId);
+    return fetchExisting
+      ? fetchExisting(customerId).then(closeForm)
+      : navigation.push('CustomerDetail', { customerId });
   }
 
   return (
@@ -118,6 +118,7 @@ export function CustomerForm({ title, customer, emailHint, onSave, onSaved, onOp
             name="company"
             label="Company (optional)"
             autoCapitalize="words"
+            autoCorrect={false}
             autoComplete="off"
             maxLength={120}
             enterKeyHint="done"

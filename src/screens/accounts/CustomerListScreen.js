@@ -16,18 +16,21 @@ import { describeError } from '../../utils/errors';
  *
  * @param {object} props
  * @param {boolean} [props.requiresActive] Refuses a deactivated customer.
+ * @param {string} [props.excludedId] A customer to leave out.
  */
 export function CustomerListScreen({
   headerContent,
   requiresActive,
+  excludedId,
   onSelect,
   onCreate,
   ...screenProps
 }) {
   const { text, setText, search } = useSearchText();
   const list = useRecordList(CUSTOMERS, { search });
-  const createAction = onCreate && { label: 'New customer', icon: UserPlus, onPress: onCreate };
-  const hasNoCustomers = list.items?.length === 0 && !search;
+  const items = list.items?.filter(({ id }) => id !== excludedId);
+  const createAction = { label: 'New customer', icon: UserPlus, onPress: onCreate };
+  const hasNoCustomers = items?.length === 0 && !search;
 
   function selectCustomer(customer) {
     return requiresActive && !customer.active
@@ -46,7 +49,7 @@ export function CustomerListScreen({
       }
     >
       <PagedList
-        list={list}
+        list={{ ...list, items }}
         search={search}
         renderItem={(customer) => (
           <CustomerListItem customer={customer} onPress={() => selectCustomer(customer)} />
@@ -54,13 +57,13 @@ export function CustomerListScreen({
         emptyState={
           <EmptyState
             icon={Users}
-            title="No customers yet"
+            title={excludedId ? 'No other customers' : 'No customers yet'}
             message="A new customer gets an e-mail inviting them to the fleet apps."
             action={createAction}
           />
         }
       />
-      {createAction && !hasNoCustomers && <FloatingButton {...createAction} />}
+      {!hasNoCustomers && <FloatingButton {...createAction} />}
     </Screen>
   );
 }

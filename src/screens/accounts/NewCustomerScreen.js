@@ -1,5 +1,6 @@
 import { showSavedToast } from '../../components/toasts';
 import { useWorkspace } from '../../context/workspace';
+import { AppError } from '../../utils/errors';
 import { generateId } from '../../utils/records';
 import { CustomerForm } from './CustomerForm';
 
@@ -22,7 +23,15 @@ export function NewCustomerScreen({ navigation, route }) {
     return { id, name: fields.name };
   }
 
-  function continueWith({ id, name }) {
+  async function fetchExisting(customerId) {
+    const customer = await api.getCustomer(customerId);
+    if (returnTo && !customer.active) {
+      throw new AppError('customer_inactive');
+    }
+    return customer;
+  }
+
+  function openNextScreen({ id, name }) {
     if (returnTo) {
       navigation.popTo(returnTo, { pickedCustomer: { id, name } }, { merge: true });
     } else {
@@ -35,8 +44,8 @@ export function NewCustomerScreen({ navigation, route }) {
       title="New Customer"
       emailHint="The invitation to the fleet apps goes here."
       onSave={createCustomer}
-      onSaved={continueWith}
-      onOpenExisting={(customerId) => api.getCustomer(customerId).then(continueWith)}
+      onSaved={openNextScreen}
+      fetchExisting={fetchExisting}
     />
   );
 }

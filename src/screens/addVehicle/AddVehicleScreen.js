@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { X } from '../../components/icons';
@@ -9,6 +9,7 @@ import { useWorkspace } from '../../context/workspace';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { CustomerListScreen } from '../accounts/CustomerListScreen';
+import { usePickedCustomer } from '../accounts/usePickedCustomer';
 import { DeviceScanner } from '../scan/DeviceScanner';
 import { refuseUnlessUnassigned } from '../scan/refuseUnlessUnassigned';
 import { DetailsStep } from './DetailsStep';
@@ -48,7 +49,6 @@ function Wizard({ navigation, route }) {
   const { draft, isStored, updateDraft, closeDraft } = vehicleDraft;
   const allowLeaving = useLeaveGuard(isStored, closeDraft);
   const { step } = draft;
-  const { pickedCustomer } = route.params;
 
   const goToPreviousStep = () => updateDraft({ step: step - 1 });
   const canStepBack = isStored && step > STEPS.customer;
@@ -59,15 +59,7 @@ function Wizard({ navigation, route }) {
     updateDraft({ customer, step: getFirstOpenStep({ ...draft, customer }) });
   }
 
-  const applyPickedCustomer = useEffectEvent(() => {
-    pickCustomer(pickedCustomer);
-    navigation.setParams({ pickedCustomer: undefined });
-  });
-  useEffect(() => {
-    if (pickedCustomer) {
-      applyPickedCustomer();
-    }
-  }, [pickedCustomer]);
+  const openNewCustomer = usePickedCustomer(pickCustomer);
 
   function replaceScreen(screenName, params) {
     allowLeaving();
@@ -96,7 +88,7 @@ function Wizard({ navigation, route }) {
           {...screenProps}
           requiresActive
           onSelect={pickCustomer}
-          onCreate={() => navigation.navigate('NewCustomer', { returnTo: 'AddVehicle' })}
+          onCreate={openNewCustomer}
         />
       );
     case STEPS.device:

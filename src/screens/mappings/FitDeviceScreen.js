@@ -1,13 +1,10 @@
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScanBarcode, ScanLine } from '../../components/icons';
-import { Inline } from '../../components/Inline';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
-import { Plate } from '../../components/Plate';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { FIXED_COLORS } from '../../constants/theme';
+import { VehicleCaption } from '../../components/VehicleCaption';
 import { useRecord } from '../../hooks/useRecords';
 import { DEVICES, VEHICLES } from '../../queries/resources';
 import { DeviceScanner } from '../scan/DeviceScanner';
@@ -46,12 +43,7 @@ export function FitDeviceScreen({ navigation, route }) {
       title={title}
       hasDarkHeader
       headerContent={
-        <Inline>
-          <Plate registration={vehicle.registration} />
-          <AppText variant="caption" color={FIXED_COLORS.mutedOnDark}>
-            Scan the new device
-          </AppText>
-        </Inline>
+        <VehicleCaption registration={vehicle.registration} text="Scan the new device" />
       }
     >
       <DeviceScanner

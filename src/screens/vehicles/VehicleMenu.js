@@ -58,7 +58,8 @@ export function VehicleMenu({ vehicle }) {
         {
           icon: Users,
           title: 'Transfer to another customer',
-          onPress: () => navigation.navigate('TransferVehicle', { vehicleId, registration }),
+          onPress: () =>
+            navigation.navigate('TransferVehicle', { vehicleId, registration, customerId }),
         },
         {
           icon: Trash,
