@@ -1,15 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SHADOWS, SPACING } from '../constants/theme';
 import { Button } from './Button';
 
+/** A list's primary action. It stays above the keyboard, for a search that finds nothing. */
 export function FloatingButton(props) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.anchor, { bottom: insets.bottom + SPACING.lg }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.anchor, { bottom: insets.bottom + SPACING.lg }]}
+    >
       <Button {...props} style={styles.button} />
-    </View>
+    </KeyboardStickyView>
   );
 }
 

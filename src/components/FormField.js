@@ -19,6 +19,7 @@ export const EMAIL_INPUT_PROPS = {
 // Autofill is off, since it would offer the installer's own name.
 export const PERSON_NAME_INPUT_PROPS = {
   autoCapitalize: 'words',
+  autoCorrect: false,
   autoComplete: 'off',
   maxLength: 120,
 };

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { showSuccessToast } from '../../components/toasts';
 import { useProfile, useWorkspace } from '../../context/workspace';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { requireText, validateNewPassword } from '../../utils/validation';
 
@@ -34,11 +35,13 @@ export function ChangePasswordScreen({ navigation }) {
     navigation.goBack();
   }
 
+  const [submitForm, isSaving] = useAsyncHandler(form.handleSubmit(savePassword));
+
   return (
     <Screen
       title="Change password"
       footer={
-        <Button label="Save password" needsConnection onPress={form.handleSubmit(savePassword)} />
+        <Button label="Save password" needsConnection loading={isSaving} onPress={submitForm} />
       }
     >
       <ScrollContent>
@@ -61,6 +64,8 @@ export function ChangePasswordScreen({ navigation }) {
             hint="At least 8 characters"
             autoComplete="new-password"
             validate={validateNewPassword}
+            enterKeyHint="done"
+            onSubmitEditing={submitForm}
           />
         </Card>
         <Notice tone="info" title="Your other phones will be signed out" />

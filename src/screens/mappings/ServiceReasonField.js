@@ -2,14 +2,13 @@ import { Card } from '../../components/Card';
 import { FormField } from '../../components/FormField';
 import { requireText } from '../../utils/validation';
 
-export function ServiceReasonField({ form, hint }) {
+export function ServiceReasonField(fieldProps) {
   return (
     <Card padded>
       <FormField
-        form={form}
+        {...fieldProps}
         name="reason"
         label="Reason"
-        hint={hint}
         validate={requireText('Say what is wrong with the device')}
         maxLength={500}
         enterKeyHint="done"

@@ -45,6 +45,7 @@ export function AddStockScreen() {
             autoCapitalize="characters"
             autoCorrect={false}
             maxLength={60}
+            enterKeyHint="go"
             onSubmitEditing={startScanning}
           />
         </Card>

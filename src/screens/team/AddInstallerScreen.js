@@ -5,16 +5,30 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EMAIL_INPUT_PROPS, FormField, PERSON_NAME_INPUT_PROPS } from '../../components/FormField';
 import { ShieldCheck, Wrench } from '../../components/icons';
-import { OptionCard } from '../../components/OptionCard';
+import { RadioGroup } from '../../components/RadioGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SectionHeader } from '../../components/SectionHeader';
 import { showSuccessToast } from '../../components/toasts';
 import { useWorkspace } from '../../context/workspace';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { describeError } from '../../utils/errors';
 import { generateId } from '../../utils/records';
 import { normalizeEmail, requireText, validateEmail } from '../../utils/validation';
+
+const ROLE_OPTIONS = [
+  {
+    value: 'installer',
+    icon: Wrench,
+    title: 'Installer',
+    subtitle: 'Fits devices and adds customers',
+  },
+  {
+    value: 'admin',
+    icon: ShieldCheck,
+    title: 'Admin',
+    subtitle: 'Also has Team and the Activity Log',
+  },
+];
 
 export function AddInstallerScreen({ navigation }) {
   const { api, queryClient } = useWorkspace();
@@ -69,23 +83,10 @@ export function AddInstallerScreen({ navigation }) {
             hint="They first sign in with “E-mail me a code”."
             validate={validateEmail}
             autoComplete="off"
+            enterKeyHint="done"
           />
         </Card>
-        <SectionHeader title="Role" />
-        <OptionCard
-          icon={Wrench}
-          title="Installer"
-          subtitle="Fits devices and adds customers"
-          isSelected={role === 'installer'}
-          onPress={() => setRole('installer')}
-        />
-        <OptionCard
-          icon={ShieldCheck}
-          title="Admin"
-          subtitle="Also manages the team and sees the log"
-          isSelected={role === 'admin'}
-          onPress={() => setRole('admin')}
-        />
+        <RadioGroup label="Role" options={ROLE_OPTIONS} selectedValue={role} onChange={setRole} />
       </ScrollContent>
     </Screen>
   );
