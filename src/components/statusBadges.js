@@ -48,9 +48,11 @@ export function DeviceStatusBadge({ status }) {
   return <Badge {...DEVICE_STATUS_STYLES[status]} label={DEVICE_STATUS_LABELS[status]} />;
 }
 
-export function ConnectionBadge({ receivedAt }) {
+/** It is grey unless `isLive`, since the phone can't tell what has arrived after `receivedAt`. */
+export function ConnectionBadge({ receivedAt, isLive }) {
   const state = getConnectionState(receivedAt, useServerNow(1000));
-  return <Badge {...CONNECTION_STYLES[state]} label={CONNECTION_LABELS[state]} />;
+  const { tone, icon } = CONNECTION_STYLES[state];
+  return <Badge tone={isLive ? tone : 'neutral'} icon={icon} label={CONNECTION_LABELS[state]} />;
 }
 
 export function SyncBadge({ state }) {

@@ -77,7 +77,7 @@ export function DetailsStep({ screenProps, draft, updateDraft }) {
 }
 
 function ScannedDeviceRow({ device }) {
-  const { snapshot } = useLiveSnapshot(device.serial);
+  const { snapshot, status } = useLiveSnapshot(device.serial);
   return (
     <DeviceRow
       device={device}
@@ -85,7 +85,12 @@ function ScannedDeviceRow({ device }) {
         device.model,
         device.mapping && `moves from ${device.mapping.vehicle.registration}`,
       )}
-      badge={<ConnectionBadge receivedAt={snapshot?.receivedAt ?? device.lastSeenAt} />}
+      badge={
+        <ConnectionBadge
+          receivedAt={snapshot?.receivedAt ?? device.lastSeenAt}
+          isLive={status === 'live'}
+        />
+      }
     />
   );
 }

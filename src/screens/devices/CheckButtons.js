@@ -7,12 +7,15 @@ import { useAdapters, useIsOnline } from '../../context/services';
 import { useWorkspace } from '../../context/workspace';
 import { getInstallCheckQueryKey } from '../../queries/queryKeys';
 
+const CHANGE_LABELS = { unassigned: 'Fit to a vehicle', in_service: 'Return to stock' };
+
 export function CheckButtons({ device }) {
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const { api, queryClient } = useWorkspace();
   const isOnline = useIsOnline();
   const { serial, mapping } = device;
+  const changeLabel = CHANGE_LABELS[device.status];
 
   function notifyResult({ passed }) {
     return passed ? haptics.notifySuccess() : haptics.notifyError();
@@ -43,7 +46,7 @@ export function CheckButtons({ device }) {
       />
     );
   }
-  if (device.status !== 'unassigned' || !isOnline) {
+  if (!changeLabel || !isOnline) {
     return (
       <Button label="Bench test" icon={ClipboardCheck} needsConnection onPress={runBenchTest} />
     );
@@ -53,7 +56,7 @@ export function CheckButtons({ device }) {
       secondary={<Button label="Bench test" variant="secondary" onPress={runBenchTest} />}
       primary={
         <Button
-          label="Fit to a vehicle"
+          label={changeLabel}
           onPress={() => navigation.navigate('ChangeVehicle', { serial })}
         />
       }

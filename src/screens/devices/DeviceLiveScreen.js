@@ -12,8 +12,10 @@ import { useLiveSnapshot } from '../../hooks/useLiveSnapshot';
 import { useRecord } from '../../hooks/useRecords';
 import { DEVICES } from '../../queries/resources';
 import { formatRecentTime } from '../../utils/time';
+import { TicketCard } from '../mappings/TicketCard';
 import { CheckButtons } from './CheckButtons';
 import { DeviceMenu } from './DeviceMenu';
+import { InstallationCard } from './InstallationCard';
 import { LiveHeader } from './LiveHeader';
 import { SignalBoard } from './SignalBoard';
 
@@ -57,6 +59,8 @@ export function DeviceLiveScreen({ route }) {
             message="The signals appear by themselves once there is a connection."
           />
         )}
+        {device.mapping && <InstallationCard mapping={device.mapping} />}
+        {device.ticket && <TicketCard ticket={device.ticket} />}
       </ScrollContent>
     </Screen>
   );

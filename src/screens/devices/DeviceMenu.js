@@ -46,7 +46,7 @@ export function DeviceMenu({ device }) {
         !isRetired && {
           icon: ArrowLeftRight,
           title: 'Change Vehicle',
-          subtitle: 'Move, service or remove',
+          subtitle: mapping ? 'Move, service or remove' : 'Fit it, or return it from service',
           onPress: () => navigation.navigate('ChangeVehicle', { serial }),
         },
         {

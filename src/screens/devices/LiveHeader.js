@@ -21,7 +21,7 @@ export function LiveHeader({ device, snapshot, isLive }) {
     <>
       <Inline spread>
         <Serial serial={device.serial} large color={FIXED_COLORS.white} />
-        <ConnectionBadge receivedAt={snapshot?.receivedAt ?? device.lastSeenAt} />
+        <ConnectionBadge receivedAt={snapshot?.receivedAt ?? device.lastSeenAt} isLive={isLive} />
       </Inline>
       <Inline>
         {vehicle ? (
@@ -51,12 +51,12 @@ export function LiveHeader({ device, snapshot, isLive }) {
 
 function CheckProgress({ label, signals, isLive }) {
   const criteria = signals.filter((signal) => signal.required);
-  const withStatus = (status) => criteria.filter((signal) => signal.status === status);
-  const ordered = Object.keys(SEGMENT_COLORS).flatMap(withStatus);
+  const filterByStatus = (status) => criteria.filter((signal) => signal.status === status);
+  const ordered = Object.keys(SEGMENT_COLORS).flatMap(filterByStatus);
   return (
     <SegmentedProgress
       label={label}
-      value={isLive ? `${withStatus('pass').length} of ${criteria.length} OK` : 'Paused'}
+      value={isLive ? `${filterByStatus('pass').length} of ${criteria.length} OK` : 'Paused'}
       segmentColors={ordered.map(({ status }) => SEGMENT_COLORS[isLive ? status : 'pending'])}
     />
   );

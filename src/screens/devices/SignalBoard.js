@@ -44,6 +44,7 @@ export function SignalBoard({ device, snapshot, isLive }) {
       {position && (
         <PositionCard
           position={position}
+          isLive={isLive}
           label={device.mapping?.vehicle.registration ?? device.serial}
         />
       )}

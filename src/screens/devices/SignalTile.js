@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   labelText: { flex: 1 },
   unit: { letterSpacing: 0 },
-  footer: { marginTop: 'auto', columnGap: 0 },
+  footer: { marginTop: 'auto', columnGap: SPACING.xs },
   // A fixed minimum keeps the badge from jumping between lines as the text changes.
-  time: { minWidth: 60, fontSize: 12 },
+  time: { minWidth: 56, fontSize: 12 },
 });
