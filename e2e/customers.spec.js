@@ -75,6 +75,19 @@ test('a deactivated customer gets no vehicles until they are reactivated', async
   await expect(app.getControl('Add Vehicle')).toBeVisible();
 });
 
+test('Add Vehicle refuses a deactivated customer who is reached as a duplicate', async ({
+  app,
+}) => {
+  const [{ id, email }] = (await dealer.fetchRecord('/customers')).items;
+  await dealer.sendRequest('POST', `/customers/${id}/deactivate`);
+  await app.tapControls('Go back', 'Add Vehicle', 'New customer');
+  await app.fillCustomer({ email });
+
+  await app.tapControls('Save customer', 'Open');
+
+  await expect(app.getText(/The customer is deactivated/)).toBeVisible();
+});
+
 test('a deleted customer leaves the list', async ({ app }) => {
   await app.tapControls('Lakeside Logistics', 'More actions', 'Delete customer');
 

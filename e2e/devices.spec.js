@@ -76,6 +76,16 @@ test('a status chip filters the list', async ({ app }) => {
   await expect(app.getControl(spare.serial)).toBeHidden();
 });
 
+test('a search that a status chip has narrowed says so', async ({ app }) => {
+  const device = buildDevice();
+  await app.signIn((await createDealer({ devices: [device] })).installer);
+  await app.tapControls('Devices', 'Installed 0');
+
+  await app.typeSearch(device.serial);
+
+  await expect(app.getText('Only devices that are installed were searched.')).toBeVisible();
+});
+
 test("Home's search finds a device by its last digits", async ({ app }) => {
   const device = buildDevice();
   await app.signIn((await createDealer({ devices: [device] })).installer);
@@ -94,6 +104,23 @@ test('"Needs attention" opens the silent devices', async ({ app }) => {
   await app.tapControls('1 device not reporting');
 
   await expect(app.getControl(device.serial)).toBeVisible();
+});
+
+test('a device in service returns to stock from Device Live', async ({ app }) => {
+  const device = buildDevice();
+  const vehicles = [buildVehicle({ deviceSerial: device.serial, serviceReason: 'No GPS fix' })];
+  const dealer = await createDealer({
+    devices: [device],
+    customers: [buildCustomer({ vehicles })],
+  });
+  await app.signIn(dealer.installer);
+  await app.tapControls('1 device in service', device.serial);
+
+  await app.tapControls('Return to stock', 'Confirm return');
+
+  await expect
+    .poll(() => dealer.fetchRecord(`/devices/${device.serial}`))
+    .toMatchObject({ status: 'unassigned' });
 });
 
 test('an admin adds stock one box after another', async ({ app }) => {

@@ -108,6 +108,14 @@ test('a switched supply fails, passes once it is rewired, and yields its certifi
   expect(Buffer.concat(chunks).subarray(0, 5).toString()).toBe('%PDF-');
 });
 
+test('Device Live shows that the install has passed', async ({ app }) => {
+  await passCheck(app);
+
+  await app.tapControls('Go back');
+
+  await expect(app.getControl('Installed')).toContainText('Check passed');
+});
+
 test('the certificate can be e-mailed later, from the history', async ({ app }) => {
   const email = `${buildDevice().serial}@lakeside.example`;
   await passCheck(app, { email });
@@ -129,6 +137,14 @@ test('the certificate can be e-mailed later, from the history', async ({ app }) 
     });
 });
 
+test('offline, e-mailing the certificate says "Needs connection"', async ({ app }) => {
+  await passCheck(app);
+
+  await app.setOffline(true);
+
+  await expect(app.getControl('E-mail the certificate Needs connection')).toBeDisabled();
+});
+
 test('sharing warns while a photo is still uploading', async ({ app }) => {
   await passCheck(app);
   await app.interceptRequests('/mappings/*/photos', () => {});
@@ -147,6 +163,23 @@ test('an install photo is uploaded', async ({ app, page }) => {
   await app.tapControls('Add wiring photo', 'Take photo');
 
   expect(await (await upload).json()).toMatchObject({ kind: 'wiring', mime: 'image/jpeg' });
+});
+
+test('photos that fail to load are not shown as missing', async ({ app }) => {
+  await app.failRequests('/mappings/*/photos');
+
+  await passCheck(app);
+
+  await expect(app.getText("Earlier photos didn't load")).toBeVisible();
+});
+
+test('an installation opens its vehicle', async ({ app }) => {
+  await openFittedDevice(app);
+  await app.tapControls('More actions', 'History', 'KA01AB1234');
+
+  await app.tapControls('KA01AB1234 Tata Ace');
+
+  await expect(app.getControl('Edit vehicle')).toBeVisible();
 });
 
 test('a photo that is deleted during its upload stays deleted', async ({ app, page }) => {

@@ -72,6 +72,12 @@ test('a device goes for service and returns to stock', async ({ app }) => {
   ]);
 });
 
+test('"Send for service" goes straight to its reason', async ({ app }) => {
+  await app.tapControls('Send for service');
+
+  await expect(app.getField('Reason')).toBeFocused();
+});
+
 test('a removed device can be retired', async ({ app }) => {
   await app.tapControls('Remove from vehicle', 'Confirm removal');
 

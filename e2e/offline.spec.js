@@ -94,6 +94,15 @@ test('"Fit device" has the serial that was scanned offline', async ({ app }) => 
     .toMatchObject({ status: 'installed' });
 });
 
+test('a vehicle that waits on a failing server does not ask for a connection', async ({ app }) => {
+  await addVehicleOffline(app);
+  await app.failRequests('/vehicles');
+
+  await app.setOffline(false);
+
+  await expect(app.getControl('Fit device once synced')).toBeDisabled();
+});
+
 test.describe('when a colleague has created the same customer', () => {
   test.beforeEach(async ({ app }) => {
     await addVehicleOffline(app);
@@ -134,9 +143,7 @@ test.describe('when a colleague has created the same customer', () => {
 test('five 503s show "Sync failed"', async ({ app, page }) => {
   await page.clock.install();
   await app.tapControls('Accounts');
-  await app.interceptRequests('/customers', (route) =>
-    route.fulfill({ status: 503, json: { code: 'unavailable' } }),
-  );
+  await app.failRequests('/customers');
   await app.createCustomer();
   await app.tapControls('Go back', 'Go back', '1 to sync');
 

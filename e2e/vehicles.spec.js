@@ -44,6 +44,22 @@ test('a vehicle is transferred to another customer', async ({ app }) => {
   await expect.poll(fetchVehicle).toMatchObject({ customerName: 'Metro Cabs' });
 });
 
+test('a vehicle is transferred to a new customer', async ({ app }) => {
+  await app.tapControls('More actions', 'Transfer to another customer', 'New customer');
+  await app.fillCustomer();
+  await app.tapControls('Save customer');
+  await app.confirmDialog('Transfer');
+
+  await expect.poll(fetchVehicle).toMatchObject({ customerName: 'Hilltop Dairy' });
+});
+
+test("a transfer does not offer the vehicle's present customer", async ({ app }) => {
+  await app.tapControls('More actions', 'Transfer to another customer');
+
+  await expect(app.getControl('Metro Cabs')).toBeVisible();
+  await expect(app.getControl('Lakeside Logistics')).toBeHidden();
+});
+
 test('an unmapped vehicle is deleted', async ({ app }) => {
   await app.tapControls('More actions', 'Delete vehicle');
   await app.confirmDialog('Delete');
@@ -52,13 +68,7 @@ test('an unmapped vehicle is deleted', async ({ app }) => {
 });
 
 test('a photographed document is added', async ({ app }) => {
-  await app.tapControls(
-    'Add a document',
-    'Fitness',
-    'Fitness: use camera',
-    'Take photo',
-    'Save document',
-  );
+  await app.tapControls('Add a document', 'Fitness', 'Use camera', 'Take photo', 'Save document');
 
   await expect
     .poll(fetchVehicle)
@@ -67,13 +77,19 @@ test('a photographed document is added', async ({ app }) => {
 
 test('a document is replaced', async ({ app }) => {
   await app.tapControls('Insurance', 'Replace');
-  await app.chooseFile('Insurance: choose file', PDF_FILE);
+  await app.chooseFile('Choose file', PDF_FILE);
   await app.pickDate('Set expiry date', '2031-03-31');
   await app.tapControls('Save document');
 
   await expect
     .poll(fetchVehicle)
     .toMatchObject({ documents: [{ mime: 'application/pdf', expiresOn: '2031-03-31' }] });
+});
+
+test('deleting a document asks first, naming it', async ({ app }) => {
+  await app.tapControls('Insurance', 'More actions', 'Delete document');
+
+  await expect(app.getText('Delete the insurance document of KA01AB1234?')).toBeVisible();
 });
 
 test('a document is deleted', async ({ app }) => {
@@ -99,4 +115,12 @@ test('a tapped reminder opens its vehicle', async ({ app, page }) => {
   await app.dispatchEvent('preview:reminder-tap', (await listReminders(page))[0].data);
 
   await expect(app.getControl('Edit vehicle')).toBeVisible();
+});
+
+test('a saved vehicle that fails to refresh is marked as out of date', async ({ app }) => {
+  await app.failRequests(vehiclePath);
+
+  await app.tapControls('Go back', 'KA01AB1234');
+
+  await expect(app.getText('This vehicle may be out of date')).toBeVisible();
 });

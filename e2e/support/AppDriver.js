@@ -3,6 +3,13 @@ const { expect } = require('@playwright/test');
 const { API_URL, PREVIEW_URL } = require('./urls');
 
 const PREFETCHED_PATHS = ['/customers', '/vehicles', '/devices'];
+const UNAVAILABLE_RESPONSE = { status: 503, json: { code: 'unavailable' } };
+
+function buildPrefixPattern(prefix) {
+  // A serial's bold ending is its own element, which can put a space in the name.
+  const characters = [...prefix].map((character) => character.replace(/[^\w ]/, '\\$&'));
+  return new RegExp(`^${characters.join(' ?')}(?!\\w)`);
+}
 
 /** Operates the preview as an installer would. Screens beneath the top one are hidden from it. */
 class AppDriver {
@@ -16,11 +23,9 @@ class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
   }
 
-  /** Finds the topmost control whose name starts with `name`. */
+  /** Finds the topmost control whose name starts with a string, or matches a pattern. */
   getControl(name) {
-    // A serial's bold ending is its own element, which can put a space in the name.
-    const characters = [...name].map((character) => character.replace(/[^\w ]/, '\\$&'));
-    const options = { name: new RegExp(`^${characters.join(' ?')}(?!\\w)`) };
+    const options = { name: name instanceof RegExp ? name : buildPrefixPattern(name) };
     return this.page.getByRole('button', options).or(this.page.getByRole('radio', options)).last();
   }
 
@@ -103,6 +108,23 @@ class AppDriver {
   /** Intercepts the app's requests to the API paths that match a glob. */
   async interceptRequests(pathGlob, handler, options) {
     await this.page.route(API_URL + pathGlob, handler, options);
+  }
+
+  /** Answers the app's requests to the matching paths with a 503. */
+  async failRequests(pathGlob) {
+    await this.interceptRequests(pathGlob, (route) => route.fulfill(UNAVAILABLE_RESPONSE));
+  }
+
+  /** Leaves every GET unanswered. The returned function fails those and all later ones. */
+  async holdReads() {
+    let failHeldRequests;
+    const failure = new Promise((resolve) => {
+      failHeldRequests = () => resolve(UNAVAILABLE_RESPONSE);
+    });
+    await this.interceptRequests('/**', async (route) =>
+      route.request().method() === 'GET' ? route.fulfill(await failure) : route.continue(),
+    );
+    return failHeldRequests;
   }
 
   /** Lets the next request to a path reach the server, and loses its response. */
