@@ -134,6 +134,20 @@ describe('retries', () => {
     expect(app.server.records.get('school')).toMatchObject({ email: 'school@fleet.example' });
   });
 
+  test("an edit is not lost when a proxy's 404 follows the lost response to its create", async () => {
+    app.server.faults = ['lostResponse', { status: 404, data: '404 page not found' }];
+    await app.queue.enqueue(
+      buildCustomerCreate('dairy'),
+      buildCustomerUpdate('dairy', { name: 'Edited' }),
+    );
+    await app.advanceSeconds(60);
+
+    await app.queue.retry(app.actions[0]);
+    await app.advanceSeconds(0);
+
+    expect(app.server.records.get('dairy').name).toBe('Edited');
+  });
+
   test('a replayed edit does not undo a later one', async () => {
     await app.queue.submit(buildCustomerCreate('dairy'));
     app.server.faults = ['lostResponse'];
@@ -217,7 +231,7 @@ describe('files', () => {
     expect(app.actions).toMatchObject([{ recordId: 'permit' }]);
   });
 
-  test('an action whose file is gone fails visibly', async () => {
+  test('an action whose file is missing fails visibly', async () => {
     await app.queue.enqueue(buildDocumentCreate('permit', 'tanker'));
     await app.advanceSeconds(0);
 

@@ -103,7 +103,7 @@ export function createSender({ store, networkStore, send, onSynced, onAttempted,
     }
     const failure = willRetry
       ? null
-      : { code: error.code, details: error.details, isRefusal: !error.isRetryable };
+      : { code: error.code, details: error.details, isRefusal: error.isRefusal };
     await updateActions((actions) => setAttemptState(actions, action.id, { attempts, failure }));
   }
 

@@ -20,6 +20,12 @@ export class AppError extends Error {
   get isRetryable() {
     return this.isOutcomeUnknown || this.status === 408 || this.status === 429;
   }
+
+  /** Whether the content was refused, which proves that no earlier attempt was applied. */
+  get isRefusal() {
+    // A 4xx from a proxy has no code of the API's, and proves nothing.
+    return !this.isRetryable && this.code !== 'unavailable';
+  }
 }
 
 const MESSAGES = {

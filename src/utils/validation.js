@@ -29,7 +29,7 @@ export function parseMobile(text, regionCode) {
     defaultCountry: regionCode ?? undefined,
     extract: false,
   });
-  // A local number must match its country's patterns, or a slip would be stored under a wrong code.
+  // A local number must match its country's patterns, or a typo would be stored under a wrong code.
   const isAcceptable = text.trim().startsWith('+') ? number?.isPossible() : number?.isValid();
   return isAcceptable ? number.number : null;
 }
