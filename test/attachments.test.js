@@ -36,7 +36,7 @@ test("an unsent file survives a sign-out and another installer's session", async
   const file = await app.importPdf();
   await app.queue.enqueue(buildDocumentCreate('permit', 'tanker', file));
 
-  await app.services.signOut();
+  await app.signOut();
   await app.signIn(buildSession('second'));
 
   expect(app.phone.storedFiles).toEqual(new Set([file.name]));

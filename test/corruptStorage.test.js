@@ -38,13 +38,39 @@ describe('a corrupt stored value', () => {
   });
 });
 
-test('a queue in an unknown format stops the app from opening, so that it is not overwritten', async () => {
-  app.phone.storedItems.set('pendingActions.dealer.first', '{"version":2,"value":[]}');
+describe('with a queue in an unknown format', () => {
+  let file;
 
-  await app.restartApp();
+  beforeEach(async () => {
+    file = await app.importPdf();
+    app.workspace.queryClient.setQueryData(['summary'], 'Lakeside Logistics');
+    await app.advanceSeconds(5);
+    app.phone.storedItems.set('pendingActions.dealer.first', '{"version":2,"value":[]}');
+    await app.restartApp();
+  });
 
-  expect(app.services.workspaceStore.getState()).toMatchObject({
-    workspace: null,
-    openError: expect.any(Error),
+  test('the workspace does not open, so that the queue is not overwritten', () => {
+    expect(app.services.workspaceStore.getState()).toMatchObject({
+      workspace: null,
+      openError: expect.any(Error),
+    });
+  });
+
+  test('trying again keeps the read cache', async () => {
+    await app.services.reopenWorkspace();
+
+    expect(app.phone.storedItems.has('readCache.dealer.first')).toBe(true);
+  });
+
+  test('signing out clears the read cache', async () => {
+    await app.signOut();
+
+    expect(app.phone.storedItems.has('readCache.dealer.first')).toBe(false);
+  });
+
+  test('signing out keeps the files that the queue may name', async () => {
+    await app.signOut();
+
+    expect(app.phone.storedFiles).toEqual(new Set([file.name]));
   });
 });

@@ -55,17 +55,12 @@ test('a 401 that arrives before the response to a password change keeps the sess
 });
 
 describe('signing out', () => {
-  async function signOut() {
-    await app.services.signOut();
-    await app.advanceSeconds(5);
-  }
-
   test('clears the read cache, even with a write to it still due', async () => {
     app.workspace.queryClient.setQueryData(['customers'], 'Lakeside Logistics');
     await app.advanceSeconds(0.1);
     app.workspace.queryClient.setQueryData(['vehicles'], 'KA01AB1234');
 
-    await signOut();
+    await app.signOut();
 
     expect([...app.phone.storedItems.values()].join()).not.toContain('Lakeside');
   });
@@ -73,13 +68,13 @@ describe('signing out', () => {
   test('cancels the reminders', async () => {
     app.phone.scheduledReminders = [{ id: 'renewals' }];
 
-    await signOut();
+    await app.signOut();
 
     expect(app.phone.scheduledReminders).toEqual([]);
   });
 
   test('lasts across a restart', async () => {
-    await signOut();
+    await app.signOut();
 
     await app.restartApp();
 

@@ -20,13 +20,17 @@ export function createAppServices({ apiUrl, adapters }) {
   }));
   const services = { apiUrl, adapters, reportError, sessionStore, networkStore, serverClockStore };
   let lastSwitch = Promise.resolve();
+  // Unlike the store's value, this includes a workspace that failed to open.
+  let workspace = null;
 
   // Switches run in sequence, so that two workspaces never write to storage at once.
   function switchWorkspace() {
     lastSwitch = lastSwitch.then(async () => {
-      const previous = workspaceStore.getState().workspace;
+      const isRetry = workspaceStore.getState().openError && sessionStore.getState().session;
       workspaceStore.setState({ workspace: null, openError: null });
-      await previous?.close().catch(reportError);
+      if (!isRetry) {
+        await workspace?.close().catch(reportError);
+      }
       workspaceStore.setState({ ...(await openWorkspace()), isStarting: false });
     });
     return lastSwitch;
@@ -35,7 +39,7 @@ export function createAppServices({ apiUrl, adapters }) {
   async function openWorkspace() {
     const { session } = sessionStore.getState();
     try {
-      const workspace = session && createWorkspace(services, session);
+      workspace = session && createWorkspace(services, session);
       await workspace?.open();
       return { workspace };
     } catch (openError) {

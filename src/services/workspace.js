@@ -36,6 +36,7 @@ export function createWorkspace(services, session) {
     },
   });
   let subscriptions = [];
+  let isQueueRestored = false;
 
   function listFilesInUse() {
     const draftDocuments = Object.values(draftsStore.getState().vehicleDraft?.documents ?? {});
@@ -58,6 +59,7 @@ export function createWorkspace(services, session) {
       ]);
       await readCache.restore().catch(reportError);
       await queue.start();
+      isQueueRestored = true;
       await attachments.deleteUnusedFiles(listFilesInUse()).catch(reportError);
     },
 
@@ -68,7 +70,7 @@ export function createWorkspace(services, session) {
       await Promise.all([
         readCache.clear(),
         createOwnValue('liveSignals').remove(),
-        attachments.deleteUnusedFiles(listFilesInUse()),
+        isQueueRestored && attachments.deleteUnusedFiles(listFilesInUse()),
         adapters.files.clearDownloads(),
         adapters.reminders.clearAll(),
       ]);

@@ -43,6 +43,11 @@ export class SyncHarness {
     await this.advanceSeconds(0);
   }
 
+  async signOut() {
+    await this.services.signOut();
+    await this.advanceSeconds(5);
+  }
+
   async setOnline(isOnline) {
     this.phone.setNetwork({ isOnline });
     await this.advanceSeconds(0);
