@@ -4,9 +4,9 @@ import { createRef } from 'react';
 
 import { installFakeAppState, setAppState } from '../../test/support/appState';
 import { camera } from './camera';
-import { fileContents } from './testing/fakeFileSystem';
+import { fileContents } from '../../test/support/fakeFileSystem';
 
-jest.mock('expo-file-system', () => jest.requireActual('./testing/fakeFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('../../test/support/fakeFileSystem'));
 jest.mock('expo-camera', () => {
   const { createPermissionHook } = jest.requireActual('expo-modules-core');
   const getMethod = jest.fn();

@@ -1,9 +1,9 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { compressImage } from './compressImage';
-import { fileContents, JPEG_CONTENT, PNG_CONTENT } from './testing/fakeFileSystem';
+import { fileContents, JPEG_CONTENT, PNG_CONTENT } from '../../test/support/fakeFileSystem';
 
-jest.mock('expo-file-system', () => jest.requireActual('./testing/fakeFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('../../test/support/fakeFileSystem'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },

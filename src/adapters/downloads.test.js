@@ -1,7 +1,7 @@
 import { downloads } from './downloads';
-import { File, fileContents, resetFileSystem } from './testing/fakeFileSystem';
+import { File, fileContents, resetFileSystem } from '../../test/support/fakeFileSystem';
 
-jest.mock('expo-file-system', () => jest.requireActual('./testing/fakeFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('../../test/support/fakeFileSystem'));
 
 const REQUEST = {
   url: 'https://api.example/certificate',

@@ -7,10 +7,10 @@ import {
   PDF_CONTENT,
   PNG_CONTENT,
   resetFileSystem,
-} from './testing/fakeFileSystem';
+} from '../../test/support/fakeFileSystem';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => jest.requireActual('./testing/fakeFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('../../test/support/fakeFileSystem'));
 
 function mockSelection(content) {
   getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {

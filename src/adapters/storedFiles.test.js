@@ -1,7 +1,7 @@
 import { storedFiles } from './storedFiles';
-import { Directory, fileContents, Paths, resetFileSystem } from './testing/fakeFileSystem';
+import { Directory, fileContents, Paths, resetFileSystem } from '../../test/support/fakeFileSystem';
 
-jest.mock('expo-file-system', () => jest.requireActual('./testing/fakeFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('../../test/support/fakeFileSystem'));
 
 const SOURCE_URI = 'file:///cache/photo.jpg';
 
