@@ -123,13 +123,13 @@ test('correcting the registration keeps the serial that was scanned offline', as
   expect(screen.getByText(DEVICE.serial)).toBeOnTheScreen();
 });
 
-test('a vehicle that was queued while the phone seems online needs a connection', async () => {
+test('a vehicle that was queued while the phone seems online takes no device until it syncs', async () => {
   await openDocumentsStep();
   server.faults = ['lostRequest'];
 
   await pressText('Save');
 
-  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  expect(screen.getByText('Fit device once synced')).toBeOnTheScreen();
 });
 
 test('a vehicle whose sync was refused leads to Pending sync', async () => {

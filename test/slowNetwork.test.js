@@ -88,6 +88,17 @@ describe('a mapping change', () => {
     expect(screen.getByText('Needs connection')).toBeOnTheScreen();
   });
 
+  test('whose outcome cannot be read back says so', async () => {
+    server.reads['/healthz'] = () => {
+      phone.isSignalLost = true;
+      return { status: 'ok' };
+    };
+
+    await pressText('Confirm fitting');
+
+    expect(screen.getByText('This may or may not have been saved')).toBeOnTheScreen();
+  });
+
   test('whose request was lost says that nothing was changed', async () => {
     server.faults = ['lostRequest'];
 
