@@ -15,4 +15,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test that renders the app also compiles it.
   testTimeout: 120_000,
+  // A worker otherwise grows to over 1 GB, and can then overrun the 500 ms that Jest gives it to exit.
+  workerIdleMemoryLimit: '300MB',
 };
