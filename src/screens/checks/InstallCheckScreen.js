@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { ActionRow } from '../../components/ActionRow';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -11,6 +9,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useWorkspace } from '../../context/workspace';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { replaceRoutes } from '../../navigation/stackActions';
 import { getInstallCheckQueryKey } from '../../queries/queryKeys';
 import { CheckSummary } from './CheckSummary';
@@ -23,7 +22,7 @@ const TITLE = 'Install check';
 export function InstallCheckScreen({ navigation, route }) {
   const { checkId, isNew } = route.params;
   const { api } = useWorkspace();
-  const query = useQuery({
+  const query = useFocusedQuery({
     queryKey: getInstallCheckQueryKey(checkId),
     queryFn: () => api.getInstallCheck(checkId),
     staleTime: Infinity,

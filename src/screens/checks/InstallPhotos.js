@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
@@ -7,6 +6,7 @@ import { PHOTO_KIND_LABELS } from '../../constants/labels';
 import { SPACING } from '../../constants/theme';
 import { useConfirm } from '../../context/confirmation';
 import { usePendingActions, useWorkspace } from '../../context/workspace';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { getPhotosQueryKey } from '../../queries/queryKeys';
 import { applyPhotoActions } from '../../sync/pendingRecords';
 import { generateId } from '../../utils/records';
@@ -16,7 +16,7 @@ export function InstallPhotos({ mappingId, registration }) {
   const { api, queue } = useWorkspace();
   const confirm = useConfirm();
   const actions = usePendingActions();
-  const { data, isLoadingError, refetch } = useQuery({
+  const { data, isLoadingError, refetch } = useFocusedQuery({
     queryKey: getPhotosQueryKey(mappingId),
     queryFn: () => api.listInstallPhotos(mappingId),
   });
@@ -30,7 +30,7 @@ export function InstallPhotos({ mappingId, registration }) {
       file,
       display: { subject: registration, kind },
     });
-    // A retry of the earlier upload would otherwise replace this photo.
+    // The earlier upload is obsolete, and would block this one if it has failed.
     if (previous?.isLocal) {
       await queue.discard(actions.find((action) => action.recordId === previous.id));
     }

@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { Badge } from '../../components/Badge';
 import { Card, RowGroup } from '../../components/Card';
 import { CircleCheck, CircleX, Trash, User } from '../../components/icons';
@@ -11,6 +9,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useWorkspace } from '../../context/workspace';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { usePagedList } from '../../hooks/usePagedList';
 import { describeMappingPeriod } from '../../utils/mappings';
 import { joinDetails } from '../../utils/text';
@@ -28,7 +27,7 @@ const REASON_LABELS = {
 export function InstallationScreen({ navigation, route }) {
   const { mappingId } = route.params;
   const { api } = useWorkspace();
-  const query = useQuery({
+  const query = useFocusedQuery({
     queryKey: ['mapping', mappingId],
     queryFn: () => api.getMapping(mappingId),
   });

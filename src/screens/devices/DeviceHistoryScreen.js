@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Package } from '../../components/icons';
@@ -12,13 +10,14 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Serial } from '../../components/Serial';
 import { FIXED_COLORS } from '../../constants/theme';
 import { useWorkspace } from '../../context/workspace';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { describeMappingPeriod } from '../../utils/mappings';
 import { TicketCard } from '../mappings/TicketCard';
 
 export function DeviceHistoryScreen({ navigation, route }) {
   const { serial } = route.params;
   const { api } = useWorkspace();
-  const query = useQuery({
+  const query = useFocusedQuery({
     queryKey: ['deviceHistory', serial],
     queryFn: () => api.getDeviceHistory(serial),
   });

@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectivityBanner } from '../../components/ConnectivityBanner';
@@ -25,12 +23,6 @@ export function HomeScreen({ navigation }) {
   useReminders();
   const isOnline = useIsOnline();
   const { data: summary, error, refetch } = useSummary();
-
-  useFocusEffect(
-    useCallback(() => {
-      refetch({ cancelRefetch: false });
-    }, [refetch]),
-  );
 
   return (
     <View style={styles.screen}>

@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { useIsOnline } from '../../context/services';
 import { usePendingActions, useWorkspace } from '../../context/workspace';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { useIsResponseSlow } from '../../hooks/useIsResponseSlow';
 import { mergePendingRecords, searchLocalRecords } from '../../queries/listedRecords';
 import { CUSTOMERS, DEVICES, VEHICLES } from '../../queries/resources';
@@ -12,7 +11,7 @@ const MAX_MATCH_COUNT = 10;
 export function useSearchResults(search) {
   const { api, queryClient } = useWorkspace();
   const actions = usePendingActions();
-  const query = useQuery({
+  const query = useFocusedQuery({
     queryKey: ['search', search],
     queryFn: () => api.searchRecords(search),
     gcTime: 0,
