@@ -6,29 +6,34 @@ import { Screen } from '../../components/Screen';
 import { useRecordList } from '../../hooks/useRecords';
 import { DEVICES } from '../../queries/resources';
 
-const TEXTS = {
-  unchecked: { title: 'Installs not checked', allClear: 'Every install has passed its check.' },
+const LISTS = {
+  unchecked: {
+    title: 'Installs not checked',
+    filters: { attention: 'unchecked' },
+    emptyMessage: 'Every install has passed its check.',
+  },
   silent: {
     title: 'Not reporting',
-    allClear: 'Every installed device has reported in the last 24 hours.',
+    filters: { attention: 'silent' },
+    emptyMessage: 'Every installed device has reported in the last 24 hours.',
+  },
+  inService: {
+    title: 'Devices in service',
+    filters: { status: 'in_service' },
+    emptyMessage: 'No device is away for service.',
   },
 };
 
 export function AttentionDevicesScreen({ route }) {
-  const { attention } = route.params;
-  const list = useRecordList(DEVICES, { attention });
+  const { title, filters, emptyMessage } = LISTS[route.params.attention];
+  const list = useRecordList(DEVICES, filters);
   return (
-    <Screen title={TEXTS[attention].title}>
+    <Screen title={title}>
       <PagedList
         list={list}
         renderItem={(device) => <DeviceListItem device={device} />}
         emptyState={
-          <EmptyState
-            icon={CircleCheck}
-            tone="success"
-            title="All clear"
-            message={TEXTS[attention].allClear}
-          />
+          <EmptyState icon={CircleCheck} tone="success" title="All clear" message={emptyMessage} />
         }
       />
     </Screen>

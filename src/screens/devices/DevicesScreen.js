@@ -13,8 +13,8 @@ import { useSearchText } from '../../hooks/useSearchText';
 import { DEVICES } from '../../queries/resources';
 import { StatusFilter } from './StatusFilter';
 
-export function DevicesScreen({ navigation, route }) {
-  const [status, setStatus] = useState(route.params.status);
+export function DevicesScreen({ navigation }) {
+  const [status, setStatus] = useState(undefined);
   const { text, setText, search } = useSearchText();
   const list = useRecordList(DEVICES, { search, status });
   const statusName = DEVICE_STATUS_LABELS[status]?.toLowerCase();

@@ -54,7 +54,7 @@ function listAttentionItems(summary, now) {
         title: `${formatCount(inService, 'device')} in service`,
         subtitle: `Oldest sent ${formatAge(summary.oldestTicketOpenedAt, now).toLowerCase()}`,
       },
-      route: ['Devices', { status: 'in_service' }],
+      route: ['AttentionDevices', { attention: 'inService' }],
     },
   ].filter(Boolean);
 }
