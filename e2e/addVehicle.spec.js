@@ -75,6 +75,13 @@ test('scanning a VIN fills the chassis number', async ({ app }) => {
   await expect(app.getField('Chassis no. (optional)')).toHaveValue('MAT445056RZA12345');
 });
 
+test("a field's text does not run under its button's icon", async ({ app }) => {
+  const input = await app.getField('Chassis no. (optional)').boundingBox();
+  const button = await app.getControl('Scan the VIN').boundingBox();
+
+  expect(input.x + input.width).toBeLessThanOrEqual(button.x + button.width / 2);
+});
+
 test('a duplicate registration offers the existing vehicle, with the scanned device', async ({
   app,
 }) => {

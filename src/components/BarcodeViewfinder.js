@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 12px 3px ${FIXED_COLORS.brand}`,
   },
   instruction: {
+    flexShrink: 0,
     overflow: 'hidden',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,

@@ -70,12 +70,13 @@ function ButtonView({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 72,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },

@@ -67,7 +67,7 @@ function CameraUnavailable({ title, message, children }) {
       <AppText color={FIXED_COLORS.mutedOnDark} centered>
         {message}
       </AppText>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
 }
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.xxl,
   },
+  actions: { minWidth: 200, gap: SPACING.md, marginTop: SPACING.sm },
   torch: {
     width: 56,
     height: 56,

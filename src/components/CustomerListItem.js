@@ -29,4 +29,4 @@ export function CustomerListItem({ customer, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ details: { columnGap: 0 } });
+const styles = StyleSheet.create({ details: { alignItems: 'flex-end', columnGap: 0 } });

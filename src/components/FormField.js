@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { FONTS, RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme';
+import { FONTS, RADIUS, SPACING } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import { AppText } from './AppText';
@@ -109,7 +109,7 @@ export function PasswordField(props) {
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.control },
   monospace: { fontFamily: FONTS.monoBold },
-  besideAction: { paddingRight: TOUCH_TARGET + SPACING.xs },
+  besideAction: { marginRight: SPACING.xxl },
   action: { position: 'absolute', top: 6, right: SPACING.xs },
   message: { marginTop: SPACING.xs, marginHorizontal: SPACING.xs },
 });

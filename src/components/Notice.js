@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useToneColors } from '../hooks/useColors';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { AppText } from './AppText';
 import { ChevronRight, CircleAlert, CircleCheck, Info, TriangleAlert } from './icons';
 import { Touchable } from './Touchable';
@@ -26,7 +27,19 @@ export function Notice({
 }) {
   const { foreground, background } = useToneColors(tone);
   const Container = onPress ? Touchable : View;
+  const isCompact = useIsCompact();
   useAnnouncement(title);
+
+  const actionButton = action && (
+    <Touchable
+      onPress={action.onPress}
+      style={[styles.action, isCompact && styles.stackedAction, { borderColor: foreground }]}
+    >
+      <AppText variant="label" color={foreground} centered>
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
 
   return (
     <Container
@@ -43,15 +56,10 @@ export function Notice({
             {message}
           </AppText>
         )}
+        {isCompact && actionButton}
       </View>
       {onPress && <ChevronRight size={20} color={foreground} />}
-      {action && (
-        <Touchable onPress={action.onPress} style={[styles.action, { borderColor: foreground }]}>
-          <AppText variant="label" color={foreground} centered>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {!isCompact && actionButton}
     </Container>
   );
 }
@@ -67,11 +75,11 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 2 },
   action: {
-    maxWidth: '40%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  stackedAction: { marginTop: SPACING.sm },
 });

@@ -40,10 +40,10 @@ function describeFailure({ error, refetch }, isOnline) {
  * @param {object} props
  * @param {boolean} [props.isSection] Keeps a failure small, for one part of a screen.
  */
-export function Placeholder({ query, rowCount, isSection }) {
+export function Placeholder({ query, isSection, ...skeletonProps }) {
   const isOnline = useIsOnline();
   if (!query.error) {
-    return <Skeleton rowCount={rowCount} />;
+    return <Skeleton {...skeletonProps} />;
   }
   const failure = describeFailure(query, isOnline);
   return isSection ? <Notice {...failure} /> : <EmptyState {...failure} />;

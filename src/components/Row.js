@@ -9,8 +9,8 @@ import { Touchable } from './Touchable';
 
 /**
  * An icon, a title with a subtitle, and something on the right. `title` and `subtitle` are text or
- * elements. `badge` drops below them where it would leave them under `minTextWidth` dp.
- * A spinner replaces `trailing` while an async `onPress` runs.
+ * elements. `badge` is a Badge or a small button, which drops below the text rather than leave it
+ * under `minTextWidth` dp. A spinner replaces `trailing` while an async `onPress` runs.
  */
 export function Row({
   icon,

@@ -16,8 +16,8 @@ export function SectionHeader({ title, action }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', marginTop: SPACING.xs },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: SPACING.xs },
   // The button's touch target is taller than the title, and must not push the sections apart.
   withAction: { marginTop: -SPACING.sm, marginBottom: -SPACING.md, marginRight: -SPACING.sm },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

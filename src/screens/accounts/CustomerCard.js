@@ -78,7 +78,8 @@ export function CustomerCard({ customer }) {
             tone={tone}
             title={label}
             subtitle={INVITE_DETAILS[customer.inviteState]}
-            trailing={
+            minTextWidth={110}
+            badge={
               !customer.syncState && (
                 <Button
                   label="Resend"

@@ -55,7 +55,8 @@ export function DetailsStep({ screenProps, draft, updateDraft }) {
             icon={Building2}
             title={draft.customer.name}
             subtitle="Customer"
-            trailing={
+            minTextWidth={110}
+            badge={
               <Button
                 label="Change"
                 aria-label="Change customer"

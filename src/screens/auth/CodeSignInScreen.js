@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -54,7 +55,7 @@ export function CodeSignInScreen({ navigation, route }) {
   return (
     <AuthLayout title="Check your e-mail">
       <AppText secondary>
-        If {email} has an account, a code is on its way. It works for 10 minutes.
+        A code is on its way to {email}, if it has an account. The code works for 10 minutes.
       </AppText>
       {error && <SignInError error={error} hint="The code is wrong or has expired." />}
       <FormField
@@ -68,10 +69,17 @@ export function CodeSignInScreen({ navigation, route }) {
         autoComplete="one-time-code"
       />
       <Button label="Sign in" loading={isSigningIn} onPress={signIn} />
-      <Inline spread>
-        <Button label="Use password" variant="link" onPress={navigation.goBack} />
-        <Button label="Send a new code" variant="link" onPress={resendCode} />
+      <Inline>
+        <Button
+          label="Use password"
+          variant="link"
+          onPress={navigation.goBack}
+          style={styles.link}
+        />
+        <Button label="Send a new code" variant="link" onPress={resendCode} style={styles.link} />
       </Inline>
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({ link: { flexGrow: 1 } });

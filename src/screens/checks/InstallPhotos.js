@@ -81,4 +81,6 @@ export function InstallPhotos({ mappingId, registration }) {
   );
 }
 
-const styles = StyleSheet.create({ slots: { flexDirection: 'row', gap: SPACING.md } });
+const styles = StyleSheet.create({
+  slots: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+});

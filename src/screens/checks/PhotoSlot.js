@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionSheet } from '../../components/ActionSheet';
 import { AppText } from '../../components/AppText';
@@ -13,14 +13,17 @@ import { useWorkspace } from '../../context/workspace';
 import { useColors } from '../../hooks/useColors';
 import { joinDetails } from '../../utils/text';
 
+const SLOT_SIZE = 80;
+
 export function PhotoSlot({ label, photo, onFile, onDelete }) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { attachments } = useWorkspace();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const openCamera = () => setIsCameraOpen(true);
 
   return (
-    <View style={styles.slot}>
+    <View style={[styles.slot, { flexBasis: SLOT_SIZE * fontScale }]}>
       {photo ? (
         <ActionSheet
           title={label}
@@ -55,7 +58,7 @@ export function PhotoSlot({ label, photo, onFile, onDelete }) {
           style={[styles.empty, { borderColor: colors.outline }]}
         >
           <Camera size={22} color={colors.secondaryText} />
-          <AppText variant="caption" centered>
+          <AppText variant="caption" centered style={styles.label}>
             {label}
           </AppText>
         </Touchable>
@@ -73,7 +76,7 @@ export function PhotoSlot({ label, photo, onFile, onDelete }) {
 }
 
 const styles = StyleSheet.create({
-  slot: { flex: 1, minHeight: 80 },
+  slot: { flexGrow: 1, minHeight: SLOT_SIZE },
   empty: {
     flexGrow: 1,
     alignItems: 'center',
@@ -83,6 +86,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: RADIUS.control,
   },
+  label: { fontSize: 12 },
   filled: { flexGrow: 1, justifyContent: 'flex-end', borderRadius: RADIUS.control },
   thumbnail: { position: 'absolute', width: '100%', height: '100%' },
   caption: { padding: 2, backgroundColor: FIXED_COLORS.charcoal },

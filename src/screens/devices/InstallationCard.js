@@ -9,7 +9,7 @@ import { formatDate } from '../../utils/time';
 export function InstallationCard({ mapping }) {
   const navigation = useNavigation();
   const verdict = mapping.installCheckPassed
-    ? { icon: CircleCheck, tone: 'success', subtitle: 'Check passed, with certificate' }
+    ? { icon: CircleCheck, tone: 'success', subtitle: 'Check passed' }
     : { icon: ClipboardCheck, tone: 'warning', subtitle: 'No passed check yet' };
   return (
     <Card>

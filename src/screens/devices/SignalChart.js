@@ -7,7 +7,7 @@ import { useColors } from '../../hooks/useColors';
 import { formatClock } from '../../utils/time';
 import { layOutChart } from './chartGeometry';
 
-const HEIGHT = 140;
+export const CHART_HEIGHT = 140;
 const AXIS_WIDTH = 38;
 const MIN_LABELLED_BAND_WIDTH = 76;
 const LABEL_FONT = { fontFamily: FONTS.regular, fontSize: 12 };
@@ -20,7 +20,7 @@ export function SignalChart({ history, signal }) {
     return <Notice tone="neutral" title="No readings in the last 15 minutes" />;
   }
 
-  const box = { left: AXIS_WIDTH, right: width - 6, top: 4, bottom: HEIGHT - 24 };
+  const box = { left: AXIS_WIDTH, right: width - 6, top: 4, bottom: CHART_HEIGHT - 24 };
   const chart = layOutChart(history, series, box);
   const lineColor = { pass: colors.success, fail: colors.error, pending: colors.text }[
     signal.status
@@ -36,7 +36,7 @@ export function SignalChart({ history, signal }) {
       role="img"
       aria-label={`Chart of ${signal.label} since ${formatClock(chart.startTime)}`}
     >
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={CHART_HEIGHT}>
         {signal.kind !== 'ignition' &&
           chart.ignitionBands.map((band, index) => (
             <IgnitionBand key={index} band={band} box={box} />
@@ -68,10 +68,16 @@ export function SignalChart({ history, signal }) {
           strokeLinejoin="round"
         />
         <Circle cx={chart.vertices.at(-1).x} cy={chart.vertices.at(-1).y} r={4} fill={lineColor} />
-        <Text {...LABEL_FONT} x={box.left} y={HEIGHT - 4} fill={colors.secondaryText}>
+        <Text {...LABEL_FONT} x={box.left} y={CHART_HEIGHT - 4} fill={colors.secondaryText}>
           {formatClock(chart.startTime)}
         </Text>
-        <Text {...LABEL_FONT} x={width} y={HEIGHT - 4} textAnchor="end" fill={colors.secondaryText}>
+        <Text
+          {...LABEL_FONT}
+          x={width}
+          y={CHART_HEIGHT - 4}
+          textAnchor="end"
+          fill={colors.secondaryText}
+        >
           Now
         </Text>
       </Svg>

@@ -3,16 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { CloudOff } from '../../components/icons';
 import { Notice } from '../../components/Notice';
+import { Placeholder } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { Skeleton } from '../../components/Skeleton';
 import { SPACING } from '../../constants/theme';
 import { useWorkspace } from '../../context/workspace';
-import { describeError } from '../../utils/errors';
 import { Finding, StepList } from './Finding';
-import { SignalChart } from './SignalChart';
+import { CHART_HEIGHT, SignalChart } from './SignalChart';
 import {
   AVAILABILITY_TEXTS,
   formatSignalValue,
@@ -48,15 +46,10 @@ export function SignalSheet({ serial, signal, findings, onClose }) {
           badge={<Badge {...badge} />}
         />
       </View>
-      {history.data && <SignalChart history={history.data} signal={signal} />}
-      {history.isPending && <Skeleton rowCount={1} />}
-      {history.isLoadingError && (
-        <Notice
-          tone="neutral"
-          icon={CloudOff}
-          title="No chart for now"
-          message={describeError(history.error)}
-        />
+      {history.data ? (
+        <SignalChart history={history.data} signal={signal} />
+      ) : (
+        <Placeholder query={history} isSection pictureHeight={CHART_HEIGHT} />
       )}
       {findings.map((finding) => (
         <Finding key={finding.code} finding={finding} />

@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   content: { flexGrow: 1, gap: 2, padding: SPACING.md, borderRadius: RADIUS.card },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  labelText: { flex: 1 },
+  // The margin keeps "Backup battery" on one line at 320 dp.
+  labelText: { flex: 1, marginRight: -SPACING.sm },
   unit: { letterSpacing: 0 },
   footer: { marginTop: 'auto', columnGap: SPACING.xs },
   // A fixed minimum keeps the badge from jumping between lines as the text changes.

@@ -14,6 +14,8 @@ import {
   Zap,
 } from '../../components/icons';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const ICONS = {
   connection: Radio,
   gps: Satellite,
@@ -53,5 +55,5 @@ export function getSignalBadge({ status, required, availability }) {
 }
 
 export function formatSignalValue({ value, unit }) {
-  return unit ? `${value} ${unit}` : value;
+  return unit ? `${value}${NO_BREAK_SPACE}${unit}` : value;
 }

@@ -15,7 +15,7 @@ export function DocumentViewer({ document, label }) {
   if (!uri) {
     return (
       <ScrollContent>
-        <Placeholder query={query} rowCount={1} />
+        <Placeholder query={query} pictureHeight={400} />
       </ScrollContent>
     );
   }

@@ -118,7 +118,7 @@ function SourcePanel({ icon, onUseCamera, onChooseFile }) {
 
 const styles = StyleSheet.create({
   iconButton: { borderWidth: 1, borderRadius: RADIUS.control },
-  panel: { gap: SPACING.md, padding: SPACING.lg },
+  panel: { gap: SPACING.md, padding: SPACING.md },
   picture: { alignItems: 'center', marginTop: SPACING.sm },
   error: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

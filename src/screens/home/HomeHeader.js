@@ -18,6 +18,7 @@ import { useColors } from '../../hooks/useColors';
 import { useServerNow } from '../../hooks/useServerNow';
 import { PendingCount } from './PendingCount';
 import { UserMenu } from './UserMenu';
+import { useSearchHint } from './useSearchHint';
 
 function getGreeting(now) {
   const hour = new Date(now).getHours();
@@ -41,6 +42,7 @@ export function HomeHeader() {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const { dealer } = useProfile();
+  const searchHint = useSearchHint();
   const now = useServerNow(60_000);
 
   return (
@@ -81,9 +83,7 @@ export function HomeHeader() {
         >
           <Search size={20} color={colors.secondaryText} />
           <AppText secondary numberOfLines={1} style={styles.fill}>
-            {width < NARROW_SCREEN_WIDTH
-              ? 'Serial, plate or customer'
-              : 'Serial, registration or customer'}
+            {searchHint}
           </AppText>
         </Touchable>
         <IconButton

@@ -13,10 +13,12 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { VehicleListItem } from '../../components/VehicleListItem';
 import { useColors } from '../../hooks/useColors';
 import { useSearchText } from '../../hooks/useSearchText';
+import { useSearchHint } from './useSearchHint';
 import { useSearchResults } from './useSearchResults';
 
 export function SearchScreen({ navigation }) {
   const colors = useColors();
+  const searchHint = useSearchHint();
   const { text, setText, search } = useSearchText();
   return (
     <Screen
@@ -26,7 +28,7 @@ export function SearchScreen({ navigation }) {
           autoFocus
           value={text}
           onChangeText={setText}
-          placeholder="Serial, registration or customer"
+          placeholder={searchHint}
           trailing={
             <IconButton
               icon={ScanLine}
@@ -42,11 +44,14 @@ export function SearchScreen({ navigation }) {
         {search ? (
           <SearchResults search={search} navigate={navigation.navigate} />
         ) : (
-          <RowGroup>
-            <Row icon={Cpu} title="Devices" subtitle="The last digits of a serial" />
-            <Row icon={Truck} title="Vehicles" subtitle="Any part of a registration" />
-            <Row icon={Users} title="Customers" subtitle="A name, company or mobile" />
-          </RowGroup>
+          <>
+            <SectionHeader title="What you can search for" />
+            <RowGroup>
+              <Row icon={Cpu} title="Devices" subtitle="The last digits of a serial" />
+              <Row icon={Truck} title="Vehicles" subtitle="Any part of a registration" />
+              <Row icon={Users} title="Customers" subtitle="A name, company or mobile" />
+            </RowGroup>
+          </>
         )}
       </ScrollContent>
     </Screen>

@@ -51,7 +51,10 @@ export function FitDeviceForm({ title, vehicle, device, confirmedDevice, onResca
         <Card>
           <VehicleRow vehicle={vehicle} />
         </Card>
-        <SectionHeader title="Goes in" action={{ label: 'Scan another', onPress: onRescan }} />
+        <SectionHeader
+          title="Device to fit"
+          action={{ label: 'Scan another', onPress: onRescan }}
+        />
         <Card>
           <DeviceRow device={device} />
         </Card>

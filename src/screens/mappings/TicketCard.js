@@ -14,6 +14,7 @@ export function TicketCard({ ticket }) {
         tone={closedAt ? 'neutral' : 'warning'}
         title={reason}
         subtitle={`${period}\nFrom ${fromRegistration}\nBy ${installerName}`}
+        minTextWidth={124}
         badge={
           closedAt ? (
             <Badge icon={Check} label="Closed" />

@@ -75,7 +75,7 @@ export function SerialScanner({
     <>
       <BarcodeViewfinder
         barcodeTypes={BARCODE_TYPES}
-        instruction="Point at the barcode or QR code on the label"
+        instruction="Point at the label's barcode or QR code"
         alternative="You can also type the serial below."
         isActive={isFocused}
         onScan={handleScan}

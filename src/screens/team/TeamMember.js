@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { ActionSheet } from '../../components/ActionSheet';
 import { AppText } from '../../components/AppText';
@@ -72,7 +73,9 @@ export function TeamMember({ member }) {
             icon={User}
             title={
               <Inline spread>
-                <AppText variant="strong">{isSelf ? `${name} (you)` : name}</AppText>
+                <AppText variant="strong" style={styles.name}>
+                  {isSelf ? `${name} (you)` : name}
+                </AppText>
                 <MemberBadge member={member} />
               </Inline>
             }
@@ -100,3 +103,5 @@ function MemberBadge({ member }) {
     <Badge icon={Wrench} label={ROLE_LABELS.installer} />
   );
 }
+
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: '50%' } });
