@@ -6,11 +6,14 @@ import (
 	"strconv"
 	"strings"
 
+	"github.com/samber/lo"
+
 	"trackwright/internal/api"
 )
 
 func judgeSignals(w *window) []api.Signal {
-	signals := []api.Signal{judgeConnection(w), judgeGPS(w), judgeMainPower(w), judgeGSM(w), judgeIgnition(w)}
+	signals := make([]api.Signal, 0, len(signalTexts)+len(w.snapshot.Inputs))
+	signals = append(signals, judgeConnection(w), judgeGPS(w), judgeMainPower(w), judgeGSM(w), judgeIgnition(w))
 	otherNames := slices.Sorted(maps.Keys(w.snapshot.Inputs))
 	for _, name := range w.settings.RequiredSignals {
 		// A stock list and a tracker need not agree on letter case.
@@ -115,7 +118,7 @@ func judgeMainPower(w *window) api.Signal {
 // judgeCharge judges main power on a model that reports no voltage.
 func judgeCharge(w *window, signal api.Signal) api.Signal {
 	latest := keepCurrent(w, w.snapshot.Inputs[chargeInput])
-	keyOff := collectSeries(filterByIgnition(w.reports, false),
+	keyOff := newSeries(filterByIgnition(w.reports, false),
 		func(report *Report) *float64 { return report.findInput(chargeInput) }).getLatest()
 
 	signal.Value, signal.Unit, signal.UpdatedAt = nil, nil, nil
@@ -143,7 +146,7 @@ func judgeGSM(w *window) api.Signal {
 	case w.isUnsupported(api.UnsupportedSignalGsmSignal):
 		signal.Availability, signal.Status = api.SignalAvailabilityUnsupported, api.SignalStatusPass
 	default:
-		lastKnown := collectSeries(w.reports, getGSMLevel).getLatest()
+		lastKnown := newSeries(w.reports, getGSMLevel).getLatest()
 		signal.Availability = w.getMissingAvailability(lastKnown.At)
 	}
 	return signal
@@ -151,7 +154,7 @@ func judgeGSM(w *window) api.Signal {
 
 func judgeIgnition(w *window) api.Signal {
 	signal := describeSignal(w, api.SignalKindIgnition, w.snapshot.Ignition, formatSwitch)
-	if change := w.ignitionChanges.getLatest(); change.exists() {
+	if change := lo.LastOrEmpty(w.ignitionChanges); change.exists() {
 		signal.Status, signal.ChangedAt = api.SignalStatusPass, new(change.At)
 	}
 	return signal

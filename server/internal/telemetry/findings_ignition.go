@@ -16,7 +16,7 @@ func detectIgnitionNotConnected(w *window) *evidence {
 	}
 	// A bench supply can sit at charging level, so only a rise shows a running engine.
 	var baseline Sample[float64]
-	for _, sample := range w.keyOffVoltage {
+	for sample := range w.keyOffVoltage.iterateSamples {
 		if isRiseToCharging(baseline.Value, sample.Value) {
 			return newEvidence(sample.At, "Power rose from %s V to %s V as the engine ran, but the ignition stayed Off.",
 				formatVolts(baseline.Value), formatVolts(sample.Value))

@@ -43,7 +43,7 @@ func (w *window) getKeyOffStart(at time.Time) time.Time {
 			return change.At
 		}
 	}
-	return w.ignition[0].At
+	return w.ignition.getEarliest().At
 }
 
 func detectOpenPowerLead(w *window) *evidence {
@@ -66,28 +66,30 @@ func detectSupplyOutOfRange(w *window) *evidence {
 }
 
 func detectLoosePower(w *window) *evidence {
+	hasRecovered := w.voltage.getTrailingRun(isSupplyInRange).getDuration() >= looseRecoveryTime
 	// Without the ignition signal, a key turn's drop cannot be told from a loose connection's.
-	if len(w.ignition) == 0 {
+	if hasRecovered || !w.voltage.contains(isUnderRange) || !w.ignition.getLatest().exists() {
 		return nil
 	}
-	var drops series[float64]
-	for index := 1; index < len(w.voltage); index++ {
-		before, after := w.voltage[index-1], w.voltage[index]
-		isDrop := isSupplyInRange(before.Value) && after.Value < minMainVolts
-		if isDrop && !w.hasKeyTurnNear(before.At, after.At) && !isEngineStart(before.Value, w.voltage[index:]) {
+	var drops []Sample[float64]
+	samples := slices.Collect(w.voltage.iterateSamples)
+	for index := 1; index < len(samples); index++ {
+		before, after := samples[index-1], samples[index]
+		isDrop := isSupplyInRange(before.Value) && isUnderRange(after.Value)
+		if isDrop && !w.hasKeyTurnNear(before.At, after.At) && !isEngineStart(before.Value, samples[index:]) {
 			drops = append(drops, after)
 		}
 	}
-	hasRecovered := w.voltage.getTrailingRun(isSupplyInRange).getDuration() >= looseRecoveryTime
-	if len(drops) < minLooseDropCount || hasRecovered {
+	if len(drops) < minLooseDropCount {
 		return nil
 	}
-	return newEvidence(drops.getLatest().At, "Power dropped under 9 V %d times with no key turn, most recently to %s V.",
-		len(drops), formatVolts(drops.getLatest().Value))
+	latest := drops[len(drops)-1]
+	return newEvidence(latest.At, "Power dropped under 9 V %d times with no key turn, most recently to %s V.",
+		len(drops), formatVolts(latest.Value))
 }
 
 // isEngineStart reports whether the voltage comes back from a drop at charging level.
-func isEngineStart(voltsBeforeDrop float64, samplesSinceDrop series[float64]) bool {
+func isEngineStart(voltsBeforeDrop float64, samplesSinceDrop []Sample[float64]) bool {
 	for _, sample := range samplesSinceDrop {
 		if isSupplyInRange(sample.Value) {
 			return isRiseToCharging(voltsBeforeDrop, sample.Value)

@@ -14,7 +14,7 @@ func (t *Timeline) GetHistory(now time.Time) api.SignalHistory {
 	reports := getReportsSince(t.reports, from)
 	collectPoints := func(getValue func(*Report) *float64) []api.SignalPoint {
 		points := []api.SignalPoint{}
-		for _, sample := range collectSeries(reports, getValue) {
+		for sample := range newSeries(reports, getValue).iterateSamples {
 			points = append(points, api.SignalPoint{At: sample.At, Value: sample.Value})
 		}
 		return points

@@ -144,3 +144,17 @@ func TestArrivalOrderAndDuplicatesDoNotChangeTheResult(t *testing.T) {
 		require.Equal(t, evaluateWithSettings(settings, sequence...), evaluateWithSettings(settings, shuffled...))
 	})
 }
+
+func TestAddingReportsOneByOneGivesTheSameResultAsAddingThemTogether(t *testing.T) {
+	rapid.Check(t, func(t *rapid.T) {
+		sequence, settings := drawReports(t), drawSettings(t)
+		expected := evaluateWithSettings(settings, sequence...)
+
+		timeline := newTimeline()
+		for _, report := range rapid.Permutation(sequence).Draw(t, "shuffled") {
+			timeline.Add(report)
+		}
+
+		require.Equal(t, expected, timeline.Evaluate("", settings, expected.ServerTime))
+	})
+}

@@ -91,6 +91,8 @@ func isRiseToCharging(fromVolts, toVolts float64) bool {
 
 func isSupplyInRange(volts float64) bool { return volts >= minMainVolts && volts <= maxMainVolts }
 
+func isUnderRange(volts float64) bool { return volts < minMainVolts }
+
 func isNearZero(volts float64) bool { return volts < nearZeroVolts }
 
 func isWeakGSM(signal int) bool { return signal != GSMUnknown && signal < minGSMSignal }

@@ -2,102 +2,62 @@ package telemetry
 
 import (
 	"cmp"
-	"maps"
 	"slices"
-	"time"
+	"sort"
+
+	"github.com/samber/lo"
 )
 
-// reorderTolerance is how long a report is kept exactly, in case an earlier one arrives late.
-const reorderTolerance = 15 * time.Second
-
-// Timeline is a device's recent reports, on top of the merge of all its earlier ones.
+// Timeline is a device's recent reports, with the merge of those and all its earlier ones.
 type Timeline struct {
-	archived Snapshot
+	snapshot Snapshot
 	// reports is in time order. Reports with equal times keep their arrival order.
 	reports []*Report
 }
 
 // NewTimeline returns a timeline that has only the archived snapshot.
-func NewTimeline(archived Snapshot) *Timeline { return &Timeline{archived: archived} }
+func NewTimeline(archived Snapshot) *Timeline { return &Timeline{snapshot: archived} }
+
+// DecodeTimeline reads the stored forms of an archived snapshot and of the reports that followed it.
+func DecodeTimeline(encodedSnapshot []byte, encodedReports [][]byte) (*Timeline, error) {
+	archived, err := DecodeSnapshot(encodedSnapshot)
+	if err != nil {
+		return nil, err
+	}
+	timeline := NewTimeline(archived)
+	return timeline, timeline.AddEncoded(encodedReports)
+}
+
+// AddEncoded is Add for reports in their stored form.
+func (t *Timeline) AddEncoded(encodedReports [][]byte) error {
+	reports, err := lo.MapErr(encodedReports, func(encoded []byte, _ int) (*Report, error) { return DecodeReport(encoded) })
+	if err != nil {
+		return err
+	}
+	t.Add(reports...)
+	return nil
+}
 
 // Add inserts reports, which are given in arrival order.
 func (t *Timeline) Add(reports ...*Report) {
+	if len(reports) == 0 {
+		return
+	}
+	earliest := slices.MinFunc(reports, compareReports)
+	start := sort.Search(len(t.reports), func(index int) bool { return compareReports(t.reports[index], earliest) > 0 })
 	t.reports = append(t.reports, reports...)
-	// A tracker's clock has whole seconds, so ReceivedAt orders the reports within one second.
-	slices.SortStableFunc(t.reports, func(a, b *Report) int {
-		return cmp.Or(a.RecordedAt.Compare(b.RecordedAt), a.ReceivedAt.Compare(b.ReceivedAt))
-	})
-}
-
-// GetSnapshot returns the latest value of each signal.
-func (t *Timeline) GetSnapshot() Snapshot {
-	snapshot := t.archived
-	snapshot.Inputs = maps.Clone(snapshot.Inputs)
-	for _, report := range t.reports {
-		snapshot.Merge(report)
+	slices.SortStableFunc(t.reports[start:], compareReports)
+	// The reports that follow a late one are merged again, so that they still win ties.
+	for _, report := range t.reports[start:] {
+		t.snapshot.Merge(report)
 	}
-	return snapshot
 }
 
-// Compact bounds a long-lived timeline without changing its statuses or finding codes. It drops the
-// reports that arrived over 15 minutes ago, and those that the rules cannot tell from both of their
-// neighbours. Once the window's start has moved on, a duration that is measured from that start can
-// be short by up to reorderTolerance, which never decides a pass.
-func (t *Timeline) Compact(settings Settings, now time.Time) {
-	t.archived = t.GetSnapshot()
-	windowStart := settings.getWindowStart(now)
-	var kept []*Report
-	for index, report := range t.reports {
-		age := now.Sub(report.ReceivedAt)
-		isRedundant := age > reorderTolerance && len(kept) > 0 && index < len(t.reports)-1 &&
-			isRedundantBetween(kept[len(kept)-1], report, t.reports[index+1], windowStart)
-		if age <= checkWindowLength && !isRedundant {
-			kept = append(kept, report)
-		}
-	}
-	t.reports = kept
+// compareReports orders the reports within one second by ReceivedAt, since a tracker's clock has
+// whole seconds.
+func compareReports(a, b *Report) int {
+	return cmp.Or(a.RecordedAt.Compare(b.RecordedAt), a.ReceivedAt.Compare(b.ReceivedAt))
 }
 
-func isRedundantBetween(previous, report, next *Report, windowStart time.Time) bool {
-	class := classifyReport(report, windowStart)
-	return next.RecordedAt.Sub(previous.RecordedAt) <= reorderTolerance && isSupersededBy(report, next) &&
-		class == classifyReport(previous, windowStart) && class == classifyReport(next, windowStart)
-}
-
-// isSupersededBy reports whether next, of the same class, replaces all of report in the snapshot.
-func isSupersededBy(report, next *Report) bool {
-	return !next.ReceivedAt.Before(report.ReceivedAt) && !next.getGPSTime().Before(report.getGPSTime()) &&
-		slices.EqualFunc(report.Inputs, next.Inputs, func(a, b Input) bool { return a.Name == b.Name })
-}
-
-// reportClass is everything that a rule reads from a report that is not the latest.
-type reportClass struct {
-	isInWindow, hasPosition, hasBattery                                 bool
-	fix, enoughSatellites, ignition, weakGSM, goodGSM, charge, is24Volt optionalBool
-	voltage                                                             voltageLevel
-}
-
-type optionalBool struct{ present, value bool }
-
-func classifyReport(report *Report, windowStart time.Time) reportClass {
-	class := reportClass{
-		isInWindow:       !report.RecordedAt.Before(windowStart),
-		hasPosition:      report.Position != nil,
-		hasBattery:       report.BatteryVoltage != nil,
-		fix:              classifySignal(report.Fix, isTrue),
-		enoughSatellites: classifySignal(report.Satellites, hasEnoughSatellites),
-		ignition:         classifySignal(report.Ignition, isTrue),
-		weakGSM:          classifySignal(report.GSMSignal, isWeakGSM),
-		goodGSM:          classifySignal(report.GSMSignal, isGoodGSM),
-		charge:           classifySignal(report.findInput(chargeInput), isZero),
-		is24Volt:         classifySignal(report.MainVoltage, is24VoltSystem),
-	}
-	if report.MainVoltage != nil {
-		class.voltage = classifyVoltage(*report.MainVoltage)
-	}
-	return class
-}
-
-func classifySignal[Value any](value *Value, condition func(Value) bool) optionalBool {
-	return optionalBool{present: value != nil, value: value != nil && condition(*value)}
-}
+// GetSnapshot returns the latest value of each signal. Its Inputs are valid until the next Add.
+func (t *Timeline) GetSnapshot() Snapshot { return t.snapshot }

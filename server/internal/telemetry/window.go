@@ -38,7 +38,7 @@ type window struct {
 	satellites series[int]
 	ignition   series[bool]
 	// ignitionChanges has each ignition sample that differs from the one before it.
-	ignitionChanges series[bool]
+	ignitionChanges []Sample[bool]
 	voltage         series[float64]
 	keyOnVoltage    series[float64]
 	keyOffVoltage   series[float64]
@@ -48,17 +48,13 @@ func (t *Timeline) buildWindow(settings Settings, now time.Time) *window {
 	w := &window{now: now, start: settings.getWindowStart(now), settings: settings, snapshot: t.GetSnapshot()}
 	w.reports, w.recordLag = getReportsSince(t.reports, w.start), measureRecordLag(t.reports, w.start)
 
-	w.fix = collectSeries(w.reports, func(report *Report) *bool { return report.Fix })
-	w.satellites = collectSeries(w.reports, func(report *Report) *int { return report.Satellites })
-	w.ignition = collectSeries(w.reports, func(report *Report) *bool { return report.Ignition })
-	for index := 1; index < len(w.ignition); index++ {
-		if w.ignition[index].Value != w.ignition[index-1].Value {
-			w.ignitionChanges = append(w.ignitionChanges, w.ignition[index])
-		}
-	}
-	w.voltage = collectSeries(w.reports, getMainVoltage)
-	w.keyOnVoltage = collectSeries(filterByIgnition(w.reports, true), getMainVoltage)
-	w.keyOffVoltage = collectSeries(filterByIgnition(w.reports, false), getMainVoltage)
+	w.fix = newSeries(w.reports, func(report *Report) *bool { return report.Fix })
+	w.satellites = newSeries(w.reports, func(report *Report) *int { return report.Satellites })
+	w.ignition = newSeries(w.reports, func(report *Report) *bool { return report.Ignition })
+	w.ignitionChanges = listChanges(w.ignition)
+	w.voltage = newSeries(w.reports, getMainVoltage)
+	w.keyOnVoltage = newSeries(filterByIgnition(w.reports, true), getMainVoltage)
+	w.keyOffVoltage = newSeries(filterByIgnition(w.reports, false), getMainVoltage)
 	return w
 }
 
@@ -84,7 +80,7 @@ func measureRecordLag(reports []*Report, start time.Time) Sample[time.Duration] 
 // filterByIgnition returns the reports made in one ignition state. A report without an ignition
 // value counts only when the values before and after it are both in that state.
 func filterByIgnition(reports []*Report, isOn bool) []*Report {
-	var matches []*Report
+	matches := make([]*Report, 0, len(reports))
 	previousIndex := -1
 	for index, report := range reports {
 		if report.Ignition == nil {
