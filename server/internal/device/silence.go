@@ -2,7 +2,6 @@ package device
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/riverqueue/river"
@@ -26,13 +25,7 @@ func (RefreshContactsArgs) Kind() string { return "refresh_contacts" }
 
 // RefreshContacts works a RefreshContactsArgs job.
 func (s *Service) RefreshContacts(ctx context.Context, _ *river.Job[RefreshContactsArgs]) error {
-	dealers, err := s.DB.SystemQueries().ListDealers(ctx)
-	for _, dealer := range dealers {
-		err = errors.Join(err, s.DB.WithDealerTx(ctx, dealer.ID, func(tx *database.Tx) error {
-			return tx.RaiseContactLowerBounds(ctx, s.getSilenceStart())
-		}))
-	}
-	return err
+	return s.DB.SystemQueries().RaiseContactLowerBounds(ctx, s.getSilenceStart())
 }
 
 // CountSilent is exact up to silenceRecheckLimit. Over that, one of the longest-silent devices still

@@ -74,10 +74,25 @@ WHERE EXISTS (
     WHERE c.device_id = newest.device_id AND c.received_at >= @silent_since);
 
 -- name: RaiseContactLowerBounds :exec
-UPDATE mappings m
-SET contact_lower_bound = (SELECT max(c.received_at) FROM device_contacts c WHERE c.device_id = m.device_id)
-WHERE m.ended_at IS NULL AND m.contact_lower_bound < @silent_since AND EXISTS (
-    SELECT 1 FROM device_contacts c WHERE c.device_id = m.device_id AND c.received_at >= @silent_since);
+-- Archiving keeps a bound within 12 hours of the archived contact. An older bound can therefore be
+-- outdated only by a new report, so a long-silent device costs one index lookup instead of six.
+WITH candidates AS MATERIALIZED (
+    SELECT m.dealer_id, m.device_id FROM mappings m
+    WHERE m.dealer_id = ANY(array(SELECT id FROM dealers))
+        AND m.ended_at IS NULL AND m.contact_lower_bound < sqlc.arg(silent_since)::timestamptz
+        AND (m.contact_lower_bound >= sqlc.arg(silent_since)::timestamptz - interval '12 hours' OR (
+            SELECT true FROM device_reports r
+            WHERE r.device_id = m.device_id AND r.slot IN (
+                (SELECT get_report_slot(now())), (SELECT get_report_slot(now() - interval '2 minutes')))
+            LIMIT 1))
+), contacts AS MATERIALIZED (
+    SELECT dealer_id, device_id,
+        (SELECT max(c.received_at) FROM device_contacts c WHERE c.device_id = candidates.device_id) AS received_at
+    FROM candidates
+)
+UPDATE mappings m SET contact_lower_bound = contacts.received_at FROM contacts
+WHERE (m.dealer_id, m.device_id) = (contacts.dealer_id, contacts.device_id) AND m.ended_at IS NULL
+    AND contacts.received_at >= sqlc.arg(silent_since)::timestamptz;
 
 -- name: SetDeviceStatus :exec
 UPDATE devices SET status = $2, registration = $3 WHERE id = $1;
