@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"maps"
+	"net"
 	"strings"
 	"time"
 
@@ -23,6 +24,9 @@ const (
 	defaultPoolSize       = 16
 	defaultConnectTimeout = 5 * time.Second
 )
+
+// dialer detects a dead connection within 15 s. A listener sends nothing, so it has no other way to.
+var dialer = net.Dialer{KeepAliveConfig: net.KeepAliveConfig{Enable: true, Idle: 6 * time.Second, Interval: 3 * time.Second, Count: 3}}
 
 // plannerSettings keep every query the chain of index lookups that it was written as. The planner's
 // estimates cannot be relied on here: one cached plan serves dealers of every size, and a report
@@ -54,6 +58,7 @@ func Open(ctx context.Context, url string) (*DB, error) {
 		config.MaxConns = defaultPoolSize
 	}
 	config.ConnConfig.ConnectTimeout = cmp.Or(config.ConnConfig.ConnectTimeout, defaultConnectTimeout)
+	config.ConnConfig.DialFunc = dialer.DialContext
 	maps.Copy(config.ConnConfig.RuntimeParams, plannerSettings)
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)

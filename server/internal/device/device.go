@@ -15,7 +15,6 @@ import (
 	"trackwright/internal/database/dbgen"
 	"trackwright/internal/field"
 	"trackwright/internal/identity"
-	"trackwright/internal/pubsub"
 	"trackwright/internal/serial"
 )
 
@@ -73,10 +72,7 @@ func Lock(ctx context.Context, tx *database.Tx, id uuid.UUID, otherIDs ...uuid.U
 
 // RestartCheckWindow makes the install check ignore what the device recorded before now.
 func RestartCheckWindow(ctx context.Context, tx *database.Tx, id uuid.UUID, now time.Time) error {
-	if err := tx.SetCheckWindowStart(ctx, dbgen.SetCheckWindowStartParams{ID: id, CheckWindowStartedAt: &now}); err != nil {
-		return err
-	}
-	return tx.PublishTopic(ctx, pubsub.DeviceTopic(id))
+	return tx.SetCheckWindowStart(ctx, dbgen.SetCheckWindowStartParams{ID: id, CheckWindowStartedAt: &now})
 }
 
 // GetLastSeenTimes returns when each device last reported. One that never did maps to nil.

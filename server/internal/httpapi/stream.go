@@ -21,6 +21,8 @@ const (
 	closeSessionEnded    = 4401
 	socketWriteTimeout   = 30 * time.Second
 	maxClientMessageSize = 512
+	// socketWriteBufferSize holds a usual snapshot, which then takes one frame and one system call.
+	socketWriteBufferSize = 16 << 10
 )
 
 var socketWriteBuffers sync.Pool
@@ -92,6 +94,7 @@ func (s *Server) upgradeConnection(w http.ResponseWriter, r *http.Request) *webs
 		Subprotocols:    []string{bearerSubprotocol},
 		CheckOrigin:     s.CheckSocketOrigin,
 		ReadBufferSize:  maxClientMessageSize,
+		WriteBufferSize: socketWriteBufferSize,
 		WriteBufferPool: &socketWriteBuffers,
 		Error: func(w http.ResponseWriter, r *http.Request, _ int, reason error) {
 			s.writeError(w, r, apperror.New(api.ErrorCodeInvalidRequest, "%s", reason))
@@ -111,13 +114,17 @@ func discardMessages(socket *websocket.Conn) {
 	}
 }
 
+// writeSnapshot is socket.WriteJSON with a faster encoder.
 func writeSnapshot(socket *websocket.Conn, snapshot api.LiveSnapshot) error {
-	message, err := json.Marshal(&snapshot)
-	if err != nil {
-		return err
-	}
 	if err := socket.SetWriteDeadline(time.Now().Add(socketWriteTimeout)); err != nil {
 		return err
 	}
-	return socket.WriteMessage(websocket.TextMessage, message)
+	message, err := socket.NextWriter(websocket.TextMessage)
+	if err != nil {
+		return err
+	}
+	if err := json.NewEncoder(message).Encode(&snapshot); err != nil {
+		return err
+	}
+	return message.Close()
 }

@@ -9,7 +9,6 @@ import (
 	"time"
 	"unicode/utf8"
 
-	goccyjson "github.com/goccy/go-json"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
@@ -94,12 +93,11 @@ func requireStorable(t *testing.T, reports []ingest.DeviceReport) {
 	}
 }
 
-// requireSnapshotRoundTrip encodes as the archive job does, and decodes as pgx does.
 func requireSnapshotRoundTrip(t *testing.T, snapshot telemetry.Snapshot) {
 	t.Helper()
-	encoded, err := goccyjson.Marshal(snapshot)
+	encoded, err := snapshot.Encode()
 	require.NoError(t, err)
-	var decoded telemetry.Snapshot
-	require.NoError(t, json.Unmarshal(encoded, &decoded))
+	decoded, err := telemetry.DecodeSnapshot(encoded)
+	require.NoError(t, err)
 	require.Equal(t, snapshot, decoded)
 }

@@ -78,7 +78,7 @@ func (v *KeyVerifier) Run(ctx context.Context) {
 		select {
 		case <-ctx.Done():
 			return
-		case <-revocations:
+		case <-revocations.Ready():
 			v.cacheExpiries.Clear()
 		}
 	}

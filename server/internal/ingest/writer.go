@@ -126,7 +126,7 @@ func (w *Writer) commitBatch(ctx context.Context, batch []*writeRequest) writeRe
 			params.ReceivedTimes = append(params.ReceivedTimes, request.reports[index].Report.ReceivedAt)
 		}
 	}
-	params.Payloads = pubsub.EncodePayloads(params.Identifiers)
+	params.Payloads = pubsub.EncodePayloads(params.Identifiers, params.Reports)
 
 	ctx, cancel := context.WithTimeout(ctx, batchTimeout)
 	defer cancel()

@@ -103,10 +103,11 @@ func mergeChunk(ctx context.Context, queries *dbgen.Queries, chunk []deviceRepor
 	archivedByDevice := lo.KeyBy(archived, func(row dbgen.GetArchivedSnapshotsRow) uuid.UUID { return row.DeviceID })
 
 	for _, device := range chunk {
-		snapshot, err := mergeReports(archivedByDevice[device.DeviceID].Snapshot, device.EncodedReports)
+		timeline, err := telemetry.DecodeTimeline(archivedByDevice[device.DeviceID].Snapshot, device.EncodedReports)
 		if err != nil {
 			return err
 		}
+		snapshot := timeline.GetSnapshot()
 		encodedSnapshot, err := snapshot.Encode()
 		if err != nil {
 			return err
@@ -115,20 +116,4 @@ func mergeChunk(ctx context.Context, queries *dbgen.Queries, chunk []deviceRepor
 		params.Snapshots = append(params.Snapshots, encodedSnapshot)
 	}
 	return queries.UpsertArchivedSnapshots(ctx, params)
-}
-
-func mergeReports(encodedSnapshot []byte, encodedReports [][]byte) (telemetry.Snapshot, error) {
-	archived, err := telemetry.DecodeSnapshot(encodedSnapshot)
-	if err != nil {
-		return telemetry.Snapshot{}, err
-	}
-	reports, err := lo.MapErr(encodedReports, func(encoded []byte, _ int) (*telemetry.Report, error) {
-		return telemetry.DecodeReport(encoded)
-	})
-	if err != nil {
-		return telemetry.Snapshot{}, err
-	}
-	timeline := telemetry.NewTimeline(archived)
-	timeline.Add(reports...)
-	return timeline.GetSnapshot(), nil
 }

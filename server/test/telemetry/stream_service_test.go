@@ -61,6 +61,16 @@ func (f fixture) startUnbufferedStream(t *testing.T, service *live.Service) <-ch
 	return snapshots
 }
 
+// startSlowAndFastStreams subscribes slowClient first, so the hub has queued a report for it by the
+// time that fastClient receives it.
+func (f fixture) startSlowAndFastStreams(t *testing.T) (slowClient, fastClient <-chan api.LiveSnapshot) {
+	service := f.startLiveService(t)
+	slowClient = f.startUnbufferedStream(t, service)
+	f.sendVoltage(9)
+	receiveVoltage(t, slowClient, 9)
+	return slowClient, f.startUnbufferedStream(t, service)
+}
+
 // receiveVoltage waits for a snapshot with that voltage, and returns how many came before it.
 func receiveVoltage(t *testing.T, snapshots <-chan api.LiveSnapshot, volts float64) (earlierCount int) {
 	t.Helper()
@@ -79,24 +89,33 @@ func receiveVoltage(t *testing.T, snapshots <-chan api.LiveSnapshot, volts float
 func TestSlowClientSkipsToTheNewestSnapshot(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	slowClient := f.startUnbufferedStream(t, f.startLiveService(t))
-	f.sendVoltage(9)
-	receiveVoltage(t, slowClient, 9)
+	slowClient, fastClient := f.startSlowAndFastStreams(t)
 
 	for volts := 10.0; volts <= 20; volts++ {
 		f.sendVoltage(volts)
 	}
+	receiveVoltage(t, fastClient, 20)
 
 	assert.LessOrEqual(t, receiveVoltage(t, slowClient, 20), 1)
+}
+
+func TestSlowClientMissesNoReportOfALargeBatch(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	slowClient, fastClient := f.startSlowAndFastStreams(t)
+	batch := make([]api.TelemetrySnapshot, 1000)
+	batch[500].MainVoltage = new(12.4)
+
+	f.sendSnapshots(batch...)
+	receiveVoltage(t, fastClient, 12.4)
+
+	receiveVoltage(t, slowClient, 12.4)
 }
 
 func TestSlowClientDoesNotDelayAnother(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	service := f.startLiveService(t)
-	slowClient, fastClient := f.startUnbufferedStream(t, service), f.startUnbufferedStream(t, service)
-	f.sendVoltage(9)
-	receiveVoltage(t, slowClient, 9)
+	_, fastClient := f.startSlowAndFastStreams(t)
 
 	for volts := 10.0; volts <= 20; volts++ {
 		f.sendVoltage(volts)
@@ -115,7 +134,7 @@ func TestStreamSendsNothingForASessionThatEndedDuringTheHandshake(t *testing.T) 
 	assert.True(t, apperror.HasCode(err, api.ErrorCodeUnauthenticated), "Stream returned %v", err)
 }
 
-func TestStreamReadsAReportThatCommitsAfterALaterOne(t *testing.T) {
+func TestStreamSendsAReportThatCommitsAfterALaterOne(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	socket := f.openIdleStream(t)
@@ -126,7 +145,7 @@ func TestStreamReadsAReportThatCommitsAfterALaterOne(t *testing.T) {
 	require.NoError(t, f.server.DB.WithSystemTx(t.Context(), func(tx *database.Tx) error {
 		_, err := tx.InsertReports(t.Context(), dbgen.InsertReportsParams{
 			Identifiers: []string{f.device.Serial}, ReceivedTimes: []time.Time{now},
-			Reports: [][]byte{earlier}, Payloads: []string{f.device.Serial},
+			Reports: [][]byte{earlier}, Payloads: pubsub.EncodePayloads([]string{f.device.Serial}, [][]byte{earlier}),
 		})
 		f.sendVoltage(12.4)
 		requireSnapshot(t, socket, hasVoltage(12.4))

@@ -1,5 +1,5 @@
 -- name: InsertReports :one
--- Stores a batch and wakes its subscribers in one statement. Returns the unknown identifiers.
+-- Stores a batch and publishes it in one statement. Returns the unknown identifiers.
 WITH incoming AS MATERIALIZED (
     SELECT r.identifier, r.received_at, r.report, i.dealer_id, i.device_id
     FROM (
@@ -22,10 +22,7 @@ SELECT array(SELECT identifier FROM incoming WHERE device_id IS NULL)::text[] AS
         AS notification_count;
 
 -- name: ListDeviceReports :many
-SELECT sequence, report FROM device_reports
-WHERE device_id = @device_id AND sequence > @after_sequence
-    AND sequence <> ALL(@known_sequences::bigint[])
-ORDER BY sequence;
+SELECT report FROM device_reports WHERE device_id = $1 ORDER BY sequence;
 
 -- name: GetArchivedSnapshots :many
 SELECT device_id, snapshot FROM device_snapshots WHERE device_id = ANY(@device_ids::uuid[]);
