@@ -18,6 +18,7 @@ import (
 func newServeCommand() *cobra.Command {
 	var settings config.Server
 	command := newDatabaseCommand("serve", "Apply pending migrations, then listen", func(command *cobra.Command, db *database.DB) error {
+		app.PaceGarbageCollector()
 		server, err := app.New(command.Context(), settings, app.Dependencies{
 			DB:        db,
 			Logger:    slog.New(slog.NewJSONHandler(command.ErrOrStderr(), nil)),
