@@ -19,9 +19,8 @@ type Photo struct {
 	Content []byte
 }
 
-// Render writes the A4 certificate of check to output, with its times in location. It prints the
-// first photo of each kind that can be decoded. It is safe for concurrent use, but the caller must
-// limit concurrent calls to bound memory.
+// Render writes the A4 certificate of check to output, with its times in location. It is safe for
+// concurrent use, but each call holds one decoded photo at a time, so the caller must limit them.
 func Render(output io.Writer, check api.InstallCheck, photos []Photo, location *time.Location) error {
 	if !check.Passed {
 		return ErrCheckNotPassed

@@ -129,7 +129,7 @@ func BenchmarkRender(b *testing.B) {
 	for name, photos := range map[string][]Photo{
 		"no photos":          nil,
 		"three 2 MP photos":  newPhotos(newJPEG(b, 1600, 1200)),
-		"three 50 MP photos": newPhotos(addQuarterTurn(newJPEG(b, 8160, 6120))),
+		"three 50 MP photos": newPhotos(addOrientation(newJPEG(b, 8160, 6120), rotatedOrientation)),
 	} {
 		b.Run(name, func(b *testing.B) {
 			for b.Loop() {

@@ -89,11 +89,13 @@ func newJPEG(tb testing.TB, width, height int) []byte {
 	return encoded.Bytes()
 }
 
-// addQuarterTurn inserts an EXIF segment with orientation 6 after the JPEG's start marker.
-func addQuarterTurn(content []byte) []byte {
-	const segment = "\xff\xe1\x00\x22Exif\x00\x00MM\x00\x2a\x00\x00\x00\x08" +
-		"\x00\x01\x01\x12\x00\x03\x00\x00\x00\x01\x00\x06\x00\x00\x00\x00\x00\x00"
-	return slices.Concat(content[:2], []byte(segment), content[2:])
+// rotatedOrientation is the EXIF orientation of a phone's portrait photo.
+const rotatedOrientation = 6
+
+// addOrientation inserts an EXIF segment after the JPEG's start marker.
+func addOrientation(content []byte, orientation byte) []byte {
+	const prefix = "\xff\xe1\x00\x22Exif\x00\x00MM\x00\x2a\x00\x00\x00\x08\x00\x01\x01\x12\x00\x03\x00\x00\x00\x01\x00"
+	return slices.Concat(content[:2], []byte(prefix), []byte{orientation, 0, 0, 0, 0, 0, 0}, content[2:])
 }
 
 func newPhotos(content []byte) []Photo {

@@ -2,24 +2,14 @@ package certificate
 
 import (
 	"bytes"
-	"fmt"
-	"image"
-	"image/color"
-	"image/jpeg"
 
 	"codeberg.org/go-pdf/fpdf"
-	"github.com/disintegration/imaging"
+	"github.com/samber/lo"
 
 	"trackwright/internal/api"
 )
 
 const (
-	// maxPhotoPixels is just over the upload limit. Decoding a photo of this size takes about 300 MB.
-	maxPhotoPixels = 8192 * 6144
-	// thumbnailSize, in pixels, gives over 300 dpi in a photo frame.
-	thumbnailSize    = 800
-	thumbnailQuality = 82
-
 	photoFrameWidth    = (contentWidth - 2*cardGap) / 3
 	captionHeight      = 17.0
 	photoSectionHeight = headingHeight + photoFrameWidth*3/4 + captionHeight
@@ -40,50 +30,19 @@ type thumbnail struct {
 	jpeg    []byte
 }
 
-// createThumbnails returns a thumbnail of the first decodable photo of each kind.
+// createThumbnails omits a photo that cannot be decoded, since an upload checks only the header.
 func createThumbnails(photos []Photo) []thumbnail {
 	var thumbnails []thumbnail
 	for _, entry := range photoKinds {
-		for _, photo := range photos {
-			if photo.Kind != entry.kind {
-				continue
-			}
-			if content, err := downscalePhoto(photo.Content); err == nil {
-				thumbnails = append(thumbnails, thumbnail{caption: entry.caption, jpeg: content})
-				break
-			}
+		photo, exists := lo.Find(photos, func(photo Photo) bool { return photo.Kind == entry.kind })
+		if !exists {
+			continue
+		}
+		if content, err := createThumbnail(photo.Content); err == nil {
+			thumbnails = append(thumbnails, thumbnail{caption: entry.caption, jpeg: content})
 		}
 	}
 	return thumbnails
-}
-
-// downscalePhoto returns content as an upright JPEG without metadata, within thumbnailSize.
-func downscalePhoto(content []byte) ([]byte, error) {
-	config, format, err := image.DecodeConfig(bytes.NewReader(content))
-	if err != nil {
-		return nil, err
-	}
-	if format != "jpeg" && format != "png" {
-		return nil, fmt.Errorf("photo format %s is not JPEG or PNG", format)
-	}
-	if config.Width*config.Height > maxPhotoPixels {
-		return nil, fmt.Errorf("photo of %d × %d exceeds %d pixels", config.Width, config.Height, maxPhotoPixels)
-	}
-
-	original, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
-	if err != nil {
-		return nil, err
-	}
-	scaled := imaging.Fit(original, thumbnailSize, thumbnailSize, imaging.Box)
-	if !scaled.Opaque() {
-		background := imaging.New(scaled.Rect.Dx(), scaled.Rect.Dy(), color.White)
-		scaled = imaging.Overlay(background, scaled, image.Point{}, 1)
-	}
-	var encoded bytes.Buffer
-	if err := jpeg.Encode(&encoded, scaled, &jpeg.Options{Quality: thumbnailQuality}); err != nil {
-		return nil, err
-	}
-	return encoded.Bytes(), nil
 }
 
 // drawPhotos draws one row of frames from top, which shrink to end above the footer.
