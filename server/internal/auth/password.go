@@ -59,6 +59,13 @@ func (s *Service) ChangePassword(
 		return api.Session{}, err
 	}
 	return database.QueryAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.Session, error) {
+		// Another change or an operator's reset may have ended the session while bcrypt ran.
+		if _, err := tx.LockInstaller(ctx, actor.InstallerID); err != nil {
+			return api.Session{}, err
+		}
+		if _, err := s.getSession(ctx, tx.Queries, actor.SessionID); err != nil {
+			return api.Session{}, err
+		}
 		if err := StorePasswordHash(ctx, tx, actor.InstallerID, hash); err != nil {
 			return api.Session{}, err
 		}

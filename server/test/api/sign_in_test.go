@@ -131,6 +131,16 @@ func TestPasswordChangeReplacesEverySessionWithANewOne(t *testing.T) {
 	current.Get("/auth/profile").RequireSuccess()
 }
 
+func TestSessionEndedDuringAPasswordChangeCannotCompleteIt(t *testing.T) {
+	f := newFixture(t)
+
+	statuses := f.postConcurrently(5, "/auth/password", func(int) any {
+		return object{"currentPassword": testserver.Password, "newPassword": newPassword}
+	})
+
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusUnauthorized: 4}, statuses)
+}
+
 func TestPasswordChangeNeedsTheCurrentPassword(t *testing.T) {
 	f := newFixture(t)
 
