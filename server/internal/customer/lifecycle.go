@@ -12,23 +12,43 @@ import (
 	"trackwright/internal/identity"
 )
 
-// SetActive deactivates or reactivates a customer.
-func (s *Service) SetActive(ctx context.Context, actor identity.Actor, id uuid.UUID, active bool) (api.Customer, error) {
+// Deactivate ends a customer's sessions and invitation links.
+func (s *Service) Deactivate(ctx context.Context, actor identity.Actor, id uuid.UUID) (api.Customer, error) {
 	return s.changeCustomer(ctx, actor.DealerID, id, func(tx *database.Tx, row dbgen.Customer) error {
-		if row.Active == active {
+		if !row.Active {
 			return nil
 		}
-		if err := tx.SetCustomerActive(ctx, dbgen.SetCustomerActiveParams{ID: id, Active: active}); err != nil {
+		if err := tx.SetCustomerActive(ctx, dbgen.SetCustomerActiveParams{ID: id, Active: false}); err != nil {
 			return err
-		}
-		if active {
-			return recordActivity(ctx, tx, actor, api.ActivityActionCustomerReactivated, row)
 		}
 		if err := revokeAccess(ctx, tx, id); err != nil {
 			return err
 		}
 		return recordActivity(ctx, tx, actor, api.ActivityActionCustomerDeactivated, row)
 	})
+}
+
+// Reactivate also repeats an invitation that was not accepted, since Deactivate ended its link and retries.
+func (s *Service) Reactivate(ctx context.Context, actor identity.Actor, id uuid.UUID) (api.Customer, error) {
+	var needsInvitation bool
+	reactivated, err := s.changeCustomer(ctx, actor.DealerID, id, func(tx *database.Tx, row dbgen.Customer) error {
+		if row.Active {
+			return nil
+		}
+		if err := tx.SetCustomerActive(ctx, dbgen.SetCustomerActiveParams{ID: id, Active: true}); err != nil {
+			return err
+		}
+		if needsInvitation = row.InviteState != api.InviteStateAccepted; needsInvitation {
+			if err := queueInvitation(ctx, tx, row); err != nil {
+				return err
+			}
+		}
+		return recordActivity(ctx, tx, actor, api.ActivityActionCustomerReactivated, row)
+	})
+	if err != nil || !needsInvitation {
+		return reactivated, err
+	}
+	return s.inviteNow(ctx, actor, id)
 }
 
 // Delete removes a customer who has no vehicles. The row stays, so that history can name it.

@@ -43,12 +43,12 @@ func (s *Server) ResendInvitation(ctx context.Context, request api.ResendInvitat
 
 // DeactivateCustomer handles POST /customers/{id}/deactivate.
 func (s *Server) DeactivateCustomer(ctx context.Context, request api.DeactivateCustomerRequestObject) (api.DeactivateCustomerResponseObject, error) {
-	customer, err := s.Customers.SetActive(ctx, getActor(ctx), request.ID, false)
+	customer, err := s.Customers.Deactivate(ctx, getActor(ctx), request.ID)
 	return api.DeactivateCustomer200JSONResponse(customer), err
 }
 
 // ReactivateCustomer handles POST /customers/{id}/reactivate.
 func (s *Server) ReactivateCustomer(ctx context.Context, request api.ReactivateCustomerRequestObject) (api.ReactivateCustomerResponseObject, error) {
-	customer, err := s.Customers.SetActive(ctx, getActor(ctx), request.ID, true)
+	customer, err := s.Customers.Reactivate(ctx, getActor(ctx), request.ID)
 	return api.ReactivateCustomer200JSONResponse(customer), err
 }

@@ -1,7 +1,6 @@
 package api_test
 
 import (
-	"fmt"
 	"net/url"
 	"slices"
 	"testing"
@@ -98,7 +97,7 @@ func TestEditThatChangesNothingIsNotLogged(t *testing.T) {
 
 	actions := f.collectActions(func() {
 		f.Patch("/customers/"+vehicle.CustomerID.String(), object{"name": vehicle.CustomerName}).RequireSuccess()
-		f.Post(fmt.Sprintf("/customers/%s/reactivate", vehicle.CustomerID), nil).RequireSuccess()
+		f.reactivateCustomer(vehicle.CustomerID)
 		f.Patch("/vehicles/"+vehicle.ID.String(), object{"registration": vehicle.Registration, "customerId": vehicle.CustomerID}).RequireSuccess()
 		f.Patch("/documents/"+document.ID.String(), object{"expiresOn": "2030-03-31"}).RequireSuccess()
 		f.updateInstaller(f.InstallerSession, object{"active": true}).RequireSuccess()

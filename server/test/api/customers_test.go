@@ -197,7 +197,7 @@ func TestReactivatedCustomerTakesVehiclesAgain(t *testing.T) {
 	id := f.CreateCustomer().ID
 	f.deactivateCustomer(id)
 
-	reactivated := testserver.Decode[api.Customer](f.Post(fmt.Sprintf("/customers/%s/reactivate", id), nil))
+	reactivated := f.reactivateCustomer(id)
 
 	require.True(t, reactivated.Active)
 	f.Post("/vehicles", testserver.BuildVehicle(id)).RequireSuccess()

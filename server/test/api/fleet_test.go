@@ -1,7 +1,6 @@
 package api_test
 
 import (
-	"fmt"
 	"net/http"
 	"testing"
 
@@ -111,7 +110,7 @@ func TestReactivatedCustomerKeepsTheirPassword(t *testing.T) {
 	f.startCustomerSession(customer)
 	f.deactivateCustomer(customer.ID)
 
-	f.Post(fmt.Sprintf("/customers/%s/reactivate", customer.ID), nil).RequireSuccess()
+	f.reactivateCustomer(customer.ID)
 
 	f.signInCustomer(customer.Email, customerPassword).RequireSuccess()
 }

@@ -168,3 +168,33 @@ func TestEditThatKeepsTheEmailSendsNoInvitation(t *testing.T) {
 
 	assert.Len(t, f.listMail(created.Email), 1)
 }
+
+func TestReactivationReplacesTheLinkThatDeactivationEnded(t *testing.T) {
+	f := newFixture(t)
+	created := f.CreateCustomer()
+	f.deactivateCustomer(created.ID)
+
+	f.reactivateCustomer(created.ID)
+
+	f.anonymous.Get(f.getInvitationPath(created.Email)).RequireSuccess()
+}
+
+func TestEmailChangedWhileDeactivatedIsInvitedOnReactivation(t *testing.T) {
+	f := newFixture(t)
+	id := f.CreateCustomer().ID
+	f.deactivateCustomer(id)
+	f.Patch("/customers/"+id.String(), object{"email": "desk@lakeside.example"}).RequireSuccess()
+
+	f.reactivateCustomer(id)
+
+	assert.Len(t, f.listMail("desk@lakeside.example"), 1)
+}
+
+func TestReactivationKeepsAnAcceptedInvitation(t *testing.T) {
+	f := newFixture(t)
+	created := f.CreateCustomer()
+	f.startCustomerSession(created)
+	f.deactivateCustomer(created.ID)
+
+	assert.Equal(t, api.InviteStateAccepted, f.reactivateCustomer(created.ID).InviteState)
+}

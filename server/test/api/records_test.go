@@ -73,6 +73,10 @@ func (f fixture) deactivateCustomer(id uuid.UUID) {
 	f.Post(fmt.Sprintf("/customers/%s/deactivate", id), nil).RequireSuccess()
 }
 
+func (f fixture) reactivateCustomer(id uuid.UUID) api.Customer {
+	return testserver.Decode[api.Customer](f.Post(fmt.Sprintf("/customers/%s/reactivate", id), nil))
+}
+
 func (f fixture) createRegisteredVehicle(registration string) api.Vehicle {
 	input := testserver.BuildVehicle(f.CreateCustomer().ID)
 	input.Registration = registration
