@@ -64,6 +64,10 @@ func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	if status == http.StatusTooManyRequests || status == http.StatusServiceUnavailable {
 		w.Header().Set("Retry-After", strconv.Itoa(max(1, int(math.Ceil(appErr.RetryAfter.Seconds())))))
 	}
+	if strings.HasPrefix(r.URL.Path, "/invitations/") {
+		writeInvitationError(w, status)
+		return
+	}
 	// Traccar never reads a response body, so it would leave the connection open and unusable.
 	if strings.HasPrefix(r.URL.Path, "/ingest/traccar") {
 		w.Header().Set("Connection", "close")

@@ -49,6 +49,15 @@ func (s *Server) acceptInvitation(w http.ResponseWriter, r *http.Request) error 
 	return writeInvitationPage(w, statusByLinkState[invitation.State], invitationPage{Invitation: invitation})
 }
 
+// writeInvitationError answers a browser, which would show a JSON error as raw text.
+func writeInvitationError(w http.ResponseWriter, status int) {
+	var page invitationPage
+	if status == http.StatusNotFound {
+		page.State = customer.LinkUnknown
+	}
+	_ = writeInvitationPage(w, status, page) // A failed write means that the client has gone.
+}
+
 func writeInvitationPage(w http.ResponseWriter, status int, page invitationPage) error {
 	w.Header().Set("Content-Type", "text/html; charset=utf-8")
 	w.Header().Set("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'")

@@ -112,7 +112,7 @@ func TestLinkEndsWhenTheCustomerIsDeletedOrDeactivated(t *testing.T) {
 func TestUnknownLinkShowsAnExplanation(t *testing.T) {
 	f := newFixture(t)
 
-	for _, token := range []string{"ABCDEF", "a%00b"} {
+	for _, token := range []string{"ABCDEF", "a%00b", "", "ABCDEF/"} {
 		requirePage(t, f.anonymous.Get("/invitations/"+token), http.StatusNotFound, "This link is not valid")
 	}
 }

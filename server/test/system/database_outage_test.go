@@ -42,6 +42,19 @@ func TestRequestGets503WhenItsTransactionIsCut(t *testing.T) {
 	assert.Equal(t, http.StatusServiceUnavailable, response.Status)
 }
 
+func TestInvitationLinkShowsAnErrorPageWithoutTheDatabase(t *testing.T) {
+	t.Parallel()
+	d := createDeployment(t)
+	proxy := d.startDatabaseProxy()
+	server := d.startInstance()
+	proxy.cutConnections()
+
+	response := server.Get("/invitations/ABCDEF")
+
+	assert.Equal(t, http.StatusServiceUnavailable, response.Status)
+	assert.Contains(t, string(response.Body), "<h1>Something went wrong</h1>")
+}
+
 func TestHealthRouteSucceedsWithoutTheDatabase(t *testing.T) {
 	t.Parallel()
 	d := createDeployment(t)

@@ -35,7 +35,7 @@
       <label for="email">E-mail</label>
       <input id="email" type="email" value="{{.Email}}" autocomplete="username" readonly>
       <label for="password">Password</label>
-      <input id="password" name="password" type="password" minlength="8" maxlength="72" autocomplete="new-password" aria-describedby="hint" required autofocus>
+      <input id="password" name="password" type="password" minlength="8" autocomplete="new-password" aria-describedby="hint" required autofocus>
       {{if .IsPasswordRefused}}
       <p id="hint" class="hint error" role="alert">That password is too short or too long. Use 8 to 72 characters.</p>
       {{else}}
@@ -52,9 +52,12 @@
     {{else if eq .State "expired"}}
     <h1>This link has expired</h1>
     <p>Use the link in your newest invitation, or ask {{.DealerName}} to send another.</p>
-    {{else}}
+    {{else if eq .State "unknown"}}
     <h1>This link is not valid</h1>
     <p>Check that you opened the whole link from your e-mail, or ask your dealer for a new invitation.</p>
+    {{else}}
+    <h1>Something went wrong</h1>
+    <p>Wait a minute, then open the link in your e-mail again.</p>
     {{end}}
   </main>
 </body>
