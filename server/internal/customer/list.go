@@ -33,9 +33,11 @@ func (s *Service) List(ctx context.Context, actor identity.Actor, params api.Lis
 		return api.CustomerList{}, err
 	}
 	search := strings.Join(strings.Fields(lo.FromPtr(params.Search)), " ")
+	// iOS types a curly apostrophe and Android a straight one, so a stored name can have either.
+	text := strings.ReplaceAll(foldText(search), "’", "'")
 	return database.ReadAsDealer(ctx, s.DB, actor.DealerID, func(tx *database.Tx) (api.CustomerList, error) {
 		keys, err := tx.ListCustomerKeys(ctx, dbgen.ListCustomerKeysParams{
-			Text: foldText(search), Digits: getMobileDigits(search),
+			Text: text, CurlyText: strings.ReplaceAll(text, "'", "’"), Digits: getMobileDigits(search),
 			AfterName: request.After.Text, AfterID: request.After.ID, RowLimit: request.RowLimit(),
 		})
 		if err != nil {

@@ -128,6 +128,15 @@ func TestCustomerSearchMatchesNameCompanyEmailOrMobile(t *testing.T) {
 	}
 }
 
+func TestCustomerSearchMatchesEitherApostrophe(t *testing.T) {
+	f := newFixture(t)
+	expected := []string{f.createNamedCustomer("Farmer's Freight").Name, f.createNamedCustomer("Farmer’s Taxis").Name}
+
+	for _, search := range []string{"farmer's", "farmer’s"} {
+		assert.Equal(t, expected, f.listCustomerNames("search="+url.QueryEscape(search)), search)
+	}
+}
+
 func TestCustomerSearchHasNoWildcards(t *testing.T) {
 	f := newFixture(t)
 	f.CreateCustomer()

@@ -25,7 +25,8 @@ SELECT * FROM customers WHERE dealer_id = $1 AND email = $2 AND deleted_at IS NU
 -- name: ListCustomerKeys :many
 SELECT id, sort_name FROM customers
 WHERE deleted_at IS NULL AND (sort_name, id) > (@after_name::text, @after_id::uuid)
-    AND (strpos(search_text, @text::text) > 0 OR strpos(mobile, nullif(@digits::text, '')) > 0)
+    AND (strpos(search_text, @text::text) > 0 OR strpos(search_text, nullif(@curly_text::text, @text)) > 0
+        OR strpos(mobile, nullif(@digits::text, '')) > 0)
 ORDER BY sort_name, id LIMIT @row_limit::integer;
 
 -- name: UpdateCustomer :exec

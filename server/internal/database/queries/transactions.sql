@@ -1,5 +1,5 @@
 -- name: LockKey :exec
--- Makes a dealer's transactions that name the same key take turns, where there is no row to lock.
+-- Serializes a dealer's transactions that name the same key, where there is no row to lock.
 SELECT pg_advisory_xact_lock(hashtextextended(current_dealer_id()::text || sqlc.arg(key)::text, 0));
 
 -- name: InsertAppliedEdit :execrows
