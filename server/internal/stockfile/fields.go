@@ -19,11 +19,16 @@ var (
 	formulaErrorPattern = regexp.MustCompile(`^#(N/A|[A-Z/0]+[!?])$`)
 	// roundedNumberPattern matches a number such as 3.56307E+14 after its conversion back to digits.
 	roundedNumberPattern = regexp.MustCompile(`^[1-9]\d{5}0{6,}$`)
+	// phrasePattern matches text such as "AUTHORISED SIGNATORY", "Carton 1 of 20" or "IMEI 356307042417529",
+	// which would be a valid identifier without its spaces.
+	phrasePattern = regexp.MustCompile(`^\D+\s\D+$|\b([A-Z][a-z]{3,}|IMEI|TOTAL)\s`)
 )
 
 func parseSerial(cell string) (string, error) {
 	normalized := serial.Normalize(cell)
 	switch {
+	case phrasePattern.MatchString(cell):
+		return "", fmt.Errorf("serial %.40q has words in it: remove them, or the row if it is not a device", cell)
 	case serial.IsValid(normalized):
 		return normalized, nil
 	case cell == "":
@@ -41,6 +46,8 @@ func parseTrackerID(cell, deviceSerial string) (string, error) {
 	switch {
 	case normalized == "" || normalized == deviceSerial:
 		return "", nil
+	case phrasePattern.MatchString(cell):
+		return "", fmt.Errorf("tracker id %.40q has words in it: remove them", cell)
 	case serial.IsIdentifier(normalized):
 		return normalized, nil
 	case scientificPattern.MatchString(cell):
