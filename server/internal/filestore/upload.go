@@ -1,6 +1,7 @@
 package filestore
 
 import (
+	"bytes"
 	"image"
 	_ "image/jpeg" // Registers the format for image.DecodeConfig.
 	_ "image/png"  // Registers the format for image.DecodeConfig.
@@ -43,6 +44,8 @@ func InspectUpload(content io.ReaderAt, size int64, allowedMimes ...string) (Upl
 	if err != nil {
 		return Upload{}, err
 	}
+	// Web portals often put a byte-order mark or blank lines before a PDF's header, and readers accept it.
+	signature = bytes.TrimLeft(signature, "\ufeff \t\r\n")
 	upload := Upload{Mime: http.DetectContentType(signature), Size: size, content: content}
 	if !slices.Contains(allowedMimes, upload.Mime) {
 		return Upload{}, refuseFile(api.ErrorCodeUnsupportedFileType,

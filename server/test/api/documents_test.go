@@ -60,6 +60,16 @@ func TestDocumentIsServedWithTheTypeOfItsContent(t *testing.T) {
 	}
 }
 
+func TestPDFWithWhitespaceBeforeItsHeaderIsAccepted(t *testing.T) {
+	f := newFixture(t)
+
+	for _, prefix := range []string{"\r\n ", "\ufeff"} {
+		document := testserver.Decode[api.VehicleDocument](f.uploadFile(append([]byte(prefix), pdfFile...)))
+
+		assert.Equal(t, "application/pdf", document.Mime, "prefix %q", prefix)
+	}
+}
+
 func TestFileOfAnotherTypeIsRefused(t *testing.T) {
 	f := newFixture(t)
 
