@@ -3,19 +3,17 @@ package main
 import (
 	"fmt"
 	"strconv"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/spf13/cobra"
 
-	"trackwright/internal/apperror"
 	"trackwright/internal/database"
 	"trackwright/internal/database/dbgen"
 	"trackwright/internal/dealer"
 )
 
-const timeZoneUsage = "IANA time zone of the renewal digest's calendar day"
+const timeZoneUsage = "IANA time zone of the renewal digest, and the default for certificates"
 
 func newDealerCommand() *cobra.Command {
 	return newCommandGroup("dealer", "Manage dealers", newDealerCreateCommand(), newDealerListCommand(), newDealerUpdateCommand())
@@ -54,10 +52,13 @@ func newDealerUpdateCommand() *cobra.Command {
 	var name, timeZone string
 	var canAddStock bool
 	command := newDatabaseCommand("update", "Change a dealer", func(command *cobra.Command, db *database.DB) error {
-		if command.Flags().Changed("name") && strings.TrimSpace(name) == "" {
-			return apperror.Invalid("name", "must not be blank")
+		changes := dbgen.UpdateDealerParams{ID: id}
+		if command.Flags().Changed("name") {
+			changes.Name = &name
 		}
-		changes := dbgen.UpdateDealerParams{ID: id, Name: lo.EmptyableToPtr(name), TimeZone: lo.EmptyableToPtr(timeZone)}
+		if command.Flags().Changed("time-zone") {
+			changes.TimeZone = &timeZone
+		}
 		if command.Flags().Changed("can-add-stock") {
 			changes.CanAddStock = &canAddStock
 		}

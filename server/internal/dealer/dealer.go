@@ -31,7 +31,9 @@ func Create(ctx context.Context, db *database.DB, name, timeZone string) (uuid.U
 // Update applies the changes that are not nil.
 func Update(ctx context.Context, db *database.DB, changes dbgen.UpdateDealerParams) error {
 	var parser field.Parser
-	changes.Name = parser.ParseOptionalText("name", changes.Name)
+	if changes.Name != nil {
+		changes.Name = new(parser.ParseText("name", *changes.Name))
+	}
 	if parser.Err() != nil {
 		return parser.Err()
 	}

@@ -145,6 +145,7 @@ func TestInvalidCommandFailsWithItsCauseOnStandardError(t *testing.T) {
 		{[]string{"dealer", "create", "--name", "Deccan", "--time-zone", "Bangalore"}, `time-zone: "Bangalore" is not`},
 		{[]string{"dealer", "update", "--id", dealerID}, "at least one of the flags"},
 		{[]string{"dealer", "update", "--id", dealerID, "--name", ""}, "name: must not be blank"},
+		{[]string{"dealer", "update", "--id", dealerID, "--time-zone", ""}, `time-zone: "" is not`},
 		{[]string{"dealer", "update", "--id", "7", "--name", "Deccan"}, `invalid argument "7" for "--id"`},
 		{[]string{"dealer", "update", "--id", unknownID, "--name", "Deccan"}, "dealer not found"},
 		{buildInstallerCreateArgs(unknownID, "new@dealer.example", "admin"), "dealer not found"},
