@@ -10,6 +10,7 @@ import (
 
 	"trackwright/internal/api"
 	"trackwright/internal/devkit/mailbox"
+	"trackwright/internal/devkit/testserver"
 	"trackwright/internal/document"
 )
 
@@ -18,7 +19,7 @@ var digestDatePattern = regexp.MustCompile(`\d{1,2} [A-Z][a-z]{2} \d{4}`)
 // newDigestFixture waits for the start-up sweep, which would otherwise race with the test's uploads.
 func newDigestFixture(t *testing.T, localTime, zoneName string) fixture {
 	f := newFixture(t)
-	f.waitUntil("the start-up sweep completes", func() bool {
+	testserver.WaitUntil(t, "the start-up sweep completes", func() bool {
 		return len(queryColumn[int64](f, "SELECT id FROM river_job WHERE kind = $1 AND state = 'completed'", document.SweepArgs{}.Kind())) > 0
 	})
 	return f.addDealerAt(localTime, zoneName)

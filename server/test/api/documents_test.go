@@ -162,7 +162,7 @@ func TestReplacementDeletesTheEarlierDocument(t *testing.T) {
 	replacement := testserver.Decode[api.VehicleDocument](f.Post("/documents", buildDocumentReplacement(replaced)))
 
 	assert.Equal(t, []api.VehicleDocument{replacement}, *f.getVehicle(replaced.VehicleID).Documents)
-	f.waitUntil("the earlier file is removed", func() bool { return len(f.listStoredFiles()) == 1 })
+	testserver.WaitUntil(t, "the earlier file is removed", func() bool { return len(f.listStoredFiles()) == 1 })
 	f.Get(replacement.FilePath).RequireSuccess()
 }
 
@@ -192,5 +192,5 @@ func TestDeletingADocumentRemovesItAndItsFile(t *testing.T) {
 
 	assert.Empty(t, *f.getVehicle(document.VehicleID).Documents)
 	f.Get(document.FilePath).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
-	f.waitUntil("the file is removed", func() bool { return len(f.listStoredFiles()) == 0 })
+	testserver.WaitUntil(t, "the file is removed", func() bool { return len(f.listStoredFiles()) == 0 })
 }

@@ -17,11 +17,7 @@ import (
 	"trackwright/internal/devkit/testserver"
 )
 
-const (
-	day          = 24 * time.Hour
-	waitTimeout  = 30 * time.Second
-	pollInterval = 20 * time.Millisecond
-)
+const day = 24 * time.Hour
 
 // fixture is a server with one dealer. Its own methods send requests as that dealer's admin.
 type fixture struct {
@@ -57,18 +53,6 @@ func (f fixture) runSubtest(name string, test func(*testing.T, fixture)) {
 	})
 }
 
-func (f fixture) waitUntil(description string, isDone func() bool) {
-	f.t.Helper()
-	ticks, timeout := time.Tick(pollInterval), time.After(waitTimeout)
-	for !isDone() {
-		select {
-		case <-ticks:
-		case <-timeout:
-			f.t.Fatalf("timed out waiting until %s", description)
-		}
-	}
-}
-
 // queryColumn runs a statement without row policies, and returns its one column.
 func queryColumn[Value any](f fixture, query string, args ...any) (values []Value) {
 	f.t.Helper()
@@ -98,7 +82,7 @@ func (f fixture) dumpTables() map[string][]string {
 // waitForJobs returns once no job of that kind is due or running.
 func (f fixture) waitForJobs(args river.JobArgs) {
 	f.t.Helper()
-	f.waitUntil(args.Kind()+" jobs finish", func() bool {
+	testserver.WaitUntil(f.t, args.Kind()+" jobs finish", func() bool {
 		return len(queryColumn[int64](f, `
 			SELECT id FROM river_job
 			WHERE kind = $1 AND state IN ('available', 'running') AND scheduled_at <= now()`, args.Kind())) == 0
@@ -132,6 +116,6 @@ func (f fixture) listMail(recipient string) []mailbox.Message {
 // waitForMail returns the recipient's message at that index, oldest first.
 func (f fixture) waitForMail(recipient string, index int) mailbox.Message {
 	f.t.Helper()
-	f.waitUntil("mail reaches "+recipient, func() bool { return len(f.listMail(recipient)) > index })
+	testserver.WaitUntil(f.t, "mail reaches "+recipient, func() bool { return len(f.listMail(recipient)) > index })
 	return f.listMail(recipient)[index]
 }

@@ -90,7 +90,7 @@ func TestFailedInvitationIsRetriedUntilItIsSent(t *testing.T) {
 	f.server.Mailbox.SetMode(mailbox.Accept)
 	f.runScheduledJobs(customer.InvitationArgs{})
 
-	f.waitUntil("the invitation is sent", func() bool { return f.getCustomer(created.ID).InviteState == api.InviteStateSent })
+	testserver.WaitUntil(t, "the invitation is sent", func() bool { return f.getCustomer(created.ID).InviteState == api.InviteStateSent })
 	assert.Len(t, f.listMail(created.Email), 1)
 }
 

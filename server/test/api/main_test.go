@@ -14,7 +14,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"trackwright/internal/devkit/postgres"
-	"trackwright/internal/devkit/testserver"
 )
 
 // databaseCount bounds the servers that run at once, whatever the core count. Each takes up to 8 of
@@ -46,7 +45,7 @@ func acquireDatabase(t *testing.T) string {
 	databaseURL := <-idleDatabaseURLs
 	t.Cleanup(func() { idleDatabaseURLs <- databaseURL })
 	require.NoError(t, deleteAllRows(t.Context(), databaseURL))
-	return testserver.LimitPoolSize(t, databaseURL)
+	return databaseURL
 }
 
 // deleteAllRows keeps the migration history. TRUNCATE would be slower, since it replaces every file.

@@ -12,6 +12,7 @@ import (
 	"trackwright/internal/database"
 	"trackwright/internal/database/dbgen"
 	"trackwright/internal/devkit/apiclient"
+	"trackwright/internal/devkit/testserver"
 )
 
 const racingRequestCount = 50
@@ -112,7 +113,7 @@ func TestDeviceReadDuringARemovalKeepsItsMapping(t *testing.T) {
 			return err
 		})
 		// A start-up job can wait for the same lock, so the read is identified by its query.
-		f.waitUntil("the read waits for the lock", func() bool {
+		testserver.WaitUntil(t, "the read waits for the lock", func() bool {
 			return len(queryColumn[int](f, `
 				SELECT pid FROM pg_stat_activity
 				WHERE datname = current_database() AND wait_event = 'relation' AND query LIKE '-- name: ListOpenMappings %'`)) > 0

@@ -11,6 +11,7 @@ import (
 
 	"trackwright/internal/api"
 	"trackwright/internal/devkit/apiclient"
+	"trackwright/internal/devkit/testserver"
 )
 
 func (f fixture) listPhotos(mappingID uuid.UUID) []api.InstallPhoto {
@@ -61,7 +62,7 @@ func TestDeletingAPhotoRemovesItAndItsFile(t *testing.T) {
 
 	assert.Empty(t, f.listPhotos(photo.MappingID))
 	f.Get(photo.FilePath).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
-	f.waitUntil("the file is removed", func() bool { return len(f.listStoredFiles()) == 0 })
+	testserver.WaitUntil(t, "the file is removed", func() bool { return len(f.listStoredFiles()) == 0 })
 }
 
 func TestDeletingAPhotoKeepsItsConcurrentReplacement(t *testing.T) {

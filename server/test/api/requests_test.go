@@ -82,7 +82,7 @@ func (f fixture) sendBehindDeviceLock(deviceID uuid.UUID, requests ...func() (ap
 				_, err := send()
 				return err
 			})
-			f.waitUntil("the request waits for the lock", func() bool {
+			testserver.WaitUntil(f.t, "the request waits for the lock", func() bool {
 				return len(queryColumn[int](f, `
 					SELECT pid FROM pg_stat_activity
 					WHERE datname = current_database() AND wait_event IN ('transactionid', 'tuple')`)) > index

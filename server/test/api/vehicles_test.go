@@ -177,7 +177,7 @@ func TestDeletingAVehicleDeletesItsDocuments(t *testing.T) {
 
 	assert.Empty(t, f.listRenewalDates(""))
 	f.Get(document.FilePath).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
-	f.waitUntil("the file is removed", func() bool { return len(f.listStoredFiles()) == 0 })
+	testserver.WaitUntil(t, "the file is removed", func() bool { return len(f.listStoredFiles()) == 0 })
 }
 
 func TestDeviceHistoryOutlivesTheVehicleAndTheCustomer(t *testing.T) {

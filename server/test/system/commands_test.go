@@ -123,7 +123,7 @@ func TestIngestKeyRevokeEndsTheKeyOnARunningInstance(t *testing.T) {
 
 	d.runCommand("ingest-key", "revoke", "--id", d.queryColumn("SELECT id::text FROM ingest_keys")[0])
 
-	waitUntil(t, "the key is refused", func() bool {
+	testserver.WaitUntil(t, "the key is refused", func() bool {
 		return ingest.Post("/ingest/snapshots", buildVoltageReport(12)).Status == http.StatusUnauthorized
 	})
 }

@@ -125,7 +125,7 @@ func killDuringWrites(t *testing.T, server instance, writerCount int, write func
 			}
 		})
 	}
-	waitUntil(t, "enough writes are acknowledged", func() bool { return writeCount.Load() >= writesBeforeKill })
+	testserver.WaitUntil(t, "enough writes are acknowledged", func() bool { return writeCount.Load() >= writesBeforeKill })
 	server.Kill()
 	writers.Wait()
 	return acknowledgedIDs

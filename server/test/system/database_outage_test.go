@@ -86,7 +86,7 @@ func TestStreamResumesAfterADatabaseOutage(t *testing.T) {
 
 	simulateOutage(t, proxy, server)
 
-	// Heartbeats alone would need longer than waitTimeout to deliver this many reports.
+	// Heartbeats alone would need longer than WaitTimeout to deliver this many reports.
 	for voltage := 10.0; voltage < 20; voltage++ {
 		ingest.Post("/ingest/snapshots", buildVoltageReport(voltage)).RequireSuccess()
 		err := readUntilVoltage(socket, voltage)
@@ -107,7 +107,7 @@ func TestJobsRunAfterADatabaseOutage(t *testing.T) {
 	simulateOutage(t, proxy, server)
 
 	server.Post("/auth/code/request", api.CodeRequest{Email: adminEmail}).RequireSuccess()
-	waitUntil(t, "the code is mailed", func() bool { return len(d.mailbox.ListMessages(adminEmail)) == 1 })
+	testserver.WaitUntil(t, "the code is mailed", func() bool { return len(d.mailbox.ListMessages(adminEmail)) == 1 })
 }
 
 // simulateOutage cuts the connections until the server has found each of them closed.
@@ -118,5 +118,5 @@ func simulateOutage(t *testing.T, proxy *databaseProxy, server instance) {
 		requireUnavailable(t, server.Get("/readyz"))
 	}
 	proxy.allowConnections()
-	waitUntil(t, "the server is ready", func() bool { return server.Get("/readyz").Status == http.StatusOK })
+	testserver.WaitUntil(t, "the server is ready", func() bool { return server.Get("/readyz").Status == http.StatusOK })
 }

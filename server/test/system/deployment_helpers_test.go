@@ -14,8 +14,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"trackwright/internal/devkit/mailbox"
-	"trackwright/internal/devkit/postgres"
 	"trackwright/internal/devkit/serverprocess"
+	"trackwright/internal/devkit/testserver"
 )
 
 const (
@@ -36,13 +36,10 @@ type deployment struct {
 
 func createDeployment(t *testing.T) *deployment {
 	t.Helper()
-	cleanupCtx := context.WithoutCancel(t.Context())
-	databaseURL, err := postgres.CreateTemporary(t.Context())
-	require.NoError(t, err, "tests need PostgreSQL: set DATABASE_URL for a superuser")
-	t.Cleanup(func() { assert.NoError(t, postgres.Drop(cleanupCtx, databaseURL)) })
+	databaseURL := testserver.CreateDatabase(t)
 	database, err := pgx.Connect(t.Context(), databaseURL)
 	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, database.Close(cleanupCtx)) })
+	t.Cleanup(func() { assert.NoError(t, database.Close(context.WithoutCancel(t.Context()))) })
 	inbox, err := mailbox.Start()
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, inbox.Close()) })
@@ -128,7 +125,7 @@ func (d *deployment) executeSQL(statement string, args ...any) {
 // runQueuedJobs makes the delayed jobs of one kind due, and waits until a running instance has completed them.
 func (d *deployment) runQueuedJobs(kind string) {
 	d.t.Helper()
-	waitUntil(d.t, "every "+kind+" job is completed", func() bool {
+	testserver.WaitUntil(d.t, "every "+kind+" job is completed", func() bool {
 		d.executeSQL(`UPDATE river_job SET state = 'available', scheduled_at = now()
 			WHERE kind = $1 AND state IN ('scheduled', 'retryable')`, kind)
 		return d.countRows("river_job WHERE kind = $1 AND state <> 'completed'", kind) == 0

@@ -97,7 +97,7 @@ func (d *deployment) interruptBeforeCommit(client testserver.Client, path string
 	d.executeSQL("BEGIN; LOCK TABLE activity_entries")
 	defer d.executeSQL("ROLLBACK")
 	result := lo.Async2(func() (apiclient.Response, error) { return client.API.Send(http.MethodPost, path, body) })
-	waitUntil(d.t, "the transaction waits for the lock", func() bool {
+	testserver.WaitUntil(d.t, "the transaction waits for the lock", func() bool {
 		return d.countRows("pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))") > 0
 	})
 	interrupt()
@@ -116,7 +116,7 @@ func openStream(t *testing.T, client testserver.Client) *websocket.Conn {
 	socket, err := client.API.OpenStream(deviceSerial)
 	require.NoError(t, err)
 	t.Cleanup(func() { socket.Close() })
-	require.NoError(t, socket.SetReadDeadline(time.Now().Add(waitTimeout)))
+	require.NoError(t, socket.SetReadDeadline(time.Now().Add(testserver.WaitTimeout)))
 	require.NoError(t, socket.ReadJSON(&api.LiveSnapshot{}))
 	return socket
 }

@@ -10,6 +10,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"trackwright/internal/api"
+	"trackwright/internal/devkit/testserver"
 )
 
 // startInstancePair starts two instances at the same time on the empty database, then provisions a dealer.
@@ -35,7 +36,7 @@ func TestReportSentToOneInstanceReachesASocketOnTheOther(t *testing.T) {
 	ingest := first.WithToken(d.createIngestKey())
 	socket := openStream(t, signInAdmin(second.Client))
 
-	// Heartbeats alone would need longer than waitTimeout to deliver this many reports.
+	// Heartbeats alone would need longer than WaitTimeout to deliver this many reports.
 	for voltage := 10.0; voltage < 20; voltage++ {
 		ingest.Post("/ingest/snapshots", buildVoltageReport(voltage)).RequireSuccess()
 
@@ -102,7 +103,7 @@ func TestRenewalDigestIsMailedOnceAcrossRestarts(t *testing.T) {
 		require.NoError(t, server.Stop())
 		sweepCount := d.countRows(completedSweeps)
 		server = d.startInstance()
-		waitUntil(t, "the new instance has swept the renewals", func() bool { return d.countRows(completedSweeps) > sweepCount })
+		testserver.WaitUntil(t, "the new instance has swept the renewals", func() bool { return d.countRows(completedSweeps) > sweepCount })
 		d.runQueuedJobs("mail_renewal_digest")
 	}
 

@@ -7,18 +7,12 @@ import (
 	"log"
 	"os"
 	"testing"
-	"time"
 
 	"trackwright/internal/devkit/serverprocess"
 )
 
-const (
-	// maxParallelTests keeps the package within 40 database connections. The -parallel flag overrides it.
-	maxParallelTests = "3"
-	// waitTimeout only ends a test that has failed, so it can be long enough for any machine.
-	waitTimeout  = time.Minute
-	pollInterval = 20 * time.Millisecond
-)
+// maxParallelTests keeps the package within about 40 database connections. The -parallel flag overrides it.
+const maxParallelTests = "3"
 
 var binaryPath string
 
@@ -43,14 +37,4 @@ func buildAndRunTests(m *testing.M) (exitCode int, err error) {
 		return 0, err
 	}
 	return m.Run(), nil
-}
-
-// waitUntil polls on the test's own goroutine, so condition may use require.
-func waitUntil(t *testing.T, description string, condition func() bool) {
-	t.Helper()
-	for deadline := time.Now().Add(waitTimeout); !condition(); time.Sleep(pollInterval) {
-		if time.Now().After(deadline) {
-			t.Fatalf("timeout after %s waiting until %s", waitTimeout, description)
-		}
-	}
 }

@@ -51,7 +51,7 @@ func TestS3Storage(t *testing.T) {
 
 		admin.Delete("/documents/" + document.ID.String()).RequireSuccess()
 
-		waitUntil(t, "the object is deleted", func() bool { return fileAPI.Get(bucketPath+key).Status == http.StatusNotFound })
+		testserver.WaitUntil(t, "the object is deleted", func() bool { return fileAPI.Get(bucketPath+key).Status == http.StatusNotFound })
 	})
 
 	t.Run("an upload gets 503 while the S3 server is down", func(t *testing.T) {
@@ -90,7 +90,7 @@ func (d *deployment) useS3Storage() (fileAPI testserver.Client, stopS3 func()) {
 	})
 
 	s3API := testserver.NewClient(t, "http://127.0.0.1:"+ports["s3.port"]).API
-	waitUntil(t, "SeaweedFS answers", func() bool {
+	testserver.WaitUntil(t, "SeaweedFS answers", func() bool {
 		_, err := s3API.Send(http.MethodGet, "/healthz", nil)
 		return err == nil
 	})

@@ -12,6 +12,7 @@ import (
 
 	"trackwright/internal/api"
 	"trackwright/internal/devkit/mailbox"
+	"trackwright/internal/devkit/testserver"
 )
 
 func TestShutdownLetsARunningRequestFinish(t *testing.T) {
@@ -21,7 +22,7 @@ func TestShutdownLetsARunningRequestFinish(t *testing.T) {
 	request := startStalledRequest(t, server.WithToken(d.createIngestKey()), "/ingest/snapshots", "application/json")
 
 	stopped := lo.Async(server.Stop)
-	waitUntil(t, "new connections are refused", func() bool {
+	testserver.WaitUntil(t, "new connections are refused", func() bool {
 		_, err := server.API.Send(http.MethodGet, "/healthz", nil)
 		return err != nil
 	})
@@ -50,11 +51,11 @@ func TestJobThatShutdownCancelsIsRetriedByTheNextInstance(t *testing.T) {
 	server, _ := d.startWithAdmin()
 	d.mailbox.SetMode(mailbox.Hang)
 	server.Post("/auth/code/request", api.CodeRequest{Email: adminEmail}).RequireSuccess()
-	waitUntil(t, "the job is running", func() bool { return d.countRows("sign_in_codes") == 1 })
+	testserver.WaitUntil(t, "the job is running", func() bool { return d.countRows("sign_in_codes") == 1 })
 
 	require.NoError(t, server.Stop())
 	d.mailbox.SetMode(mailbox.Accept)
 	d.startInstance()
 
-	waitUntil(t, "the code is mailed", func() bool { return len(d.mailbox.ListMessages(adminEmail)) == 1 })
+	testserver.WaitUntil(t, "the code is mailed", func() bool { return len(d.mailbox.ListMessages(adminEmail)) == 1 })
 }

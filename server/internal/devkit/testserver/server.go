@@ -43,12 +43,12 @@ func CreateDatabase(t *testing.T) string {
 	databaseURL, err := postgres.CreateTemporary(t.Context())
 	require.NoError(t, err, "tests need PostgreSQL: set DATABASE_URL for a superuser")
 	t.Cleanup(func() { assert.NoError(t, postgres.Drop(context.WithoutCancel(t.Context()), databaseURL)) })
-	return LimitPoolSize(t, databaseURL)
+	return databaseURL
 }
 
-// LimitPoolSize returns databaseURL with a pool small enough to keep parallel tests within
+// limitPoolSize returns databaseURL with a pool small enough to keep parallel tests within
 // PostgreSQL's default of 100 connections.
-func LimitPoolSize(t *testing.T, databaseURL string) string {
+func limitPoolSize(t *testing.T, databaseURL string) string {
 	t.Helper()
 	location, err := url.Parse(databaseURL)
 	require.NoError(t, err)
@@ -67,7 +67,7 @@ func Start(t *testing.T) *Server {
 // StartOnDatabase is Start on a database that the caller creates and drops.
 func StartOnDatabase(t *testing.T, databaseURL string) *Server {
 	t.Helper()
-	db, err := database.Open(t.Context(), databaseURL)
+	db, err := database.Open(t.Context(), limitPoolSize(t, databaseURL))
 	require.NoError(t, err)
 	t.Cleanup(db.Close)
 	require.NoError(t, db.Migrate(t.Context()))
