@@ -6,6 +6,7 @@ import (
 	"context"
 	"flag"
 	"log"
+	"strconv"
 	"strings"
 	"testing"
 
@@ -28,6 +29,8 @@ func TestMain(m *testing.M) {
 	for name, value := range map[string]string{"rapid.seed": "1", "rapid.checks": "8", "rapid.nofailfile": "true"} {
 		lo.Must0(flag.Set(name, value))
 	}
+	// Many tests mostly wait for River's next poll, so fewer cores should not mean fewer parallel tests.
+	lo.Must0(flag.Set("test.parallel", strconv.Itoa(databaseCount)))
 	for range databaseCount {
 		databaseURL, err := postgres.CreateTemporary(context.Background())
 		if err != nil {

@@ -19,16 +19,18 @@ const (
 )
 
 func TestStalledBodyGets408(t *testing.T) {
-	t.Parallel()
 	d := createDeployment(t)
 	server, admin := d.startWithAdmin()
-
-	// The requests stall together, so that the test waits for one timeout.
-	for name, request := range map[string]partialRequest{
+	requests := map[string]partialRequest{
 		"JSON":      startStalledRequest(t, server.Client, "/auth/login", "application/json"),
 		"ingestion": startStalledRequest(t, server.WithToken(d.createIngestKey()), "/ingest/traccar", "application/json"),
 		"upload":    startStalledRequest(t, admin, "/documents", "multipart/form-data; boundary=part"),
-	} {
+	}
+
+	// Parallel pauses this test, so the server's timeouts elapse while the earlier tests run.
+	t.Parallel()
+
+	for name, request := range requests {
 		assert.Equal(t, http.StatusRequestTimeout, request.readStatus(), name)
 	}
 }
