@@ -17,8 +17,8 @@ func TestRenderPrintsTheFacts(t *testing.T) {
 	texts := readTexts(t, renderPDF(t, newCheck(), nil))
 
 	assert.Subset(t, texts, []string{
-		"Issued by Southern Telematics", "Meera Nair", "Lakeside Logistics", "KA01AB1234", "Tata Ace",
-		"Truck, 2024", "MAT445056RZB12345", "275IDI07BXYS4821", "356307042417529", "FMB920", "Ravi Kumar",
+		"Issued by Southern Telematics", "Fleet Manager", "Lakeside Logistics", "KA01AB1234", "Tata Ace",
+		"Truck, 2024", "MAT445056RZB12345", "275IDI07BXYS4821", "356307042417529", "FMB920", "Field Engineer",
 		"14 March 2026", "10:42 IST (UTC+05:30)", "12.97160, 77.59460",
 		"Certificate no. 7c9e6679-7425-40de-944b-e07fc1f90ae7",
 	})

@@ -43,8 +43,8 @@ func newCheck() api.InstallCheck {
 		CheckedAt: checkedAt,
 		Position:  &api.Position{Lat: 12.9716, Lon: 77.5946},
 		Facts: api.InstallFacts{
-			DealerName: "Southern Telematics", InstallerName: "Ravi Kumar",
-			CustomerName: "Meera Nair", CustomerCompany: new("Lakeside Logistics"),
+			DealerName: "Southern Telematics", InstallerName: "Field Engineer",
+			CustomerName: "Fleet Manager", CustomerCompany: new("Lakeside Logistics"),
 			Registration: "KA01AB1234", Make: "Tata", Model: "Ace", Year: 2024, VehicleType: api.VehicleTypeTruck,
 			ChassisNo: new("MAT445056RZB12345"), EngineNo: new("275IDI07BXYS4821"),
 			DeviceSerial: "356307042417529", DeviceModel: "FMB920",

@@ -104,7 +104,7 @@ func TestRenderKeepsUnprintableNameAsActualText(t *testing.T) {
 }
 
 func TestRenderExplainsOmissionMarkOnlyWhenPrinted(t *testing.T) {
-	for name, expected := range map[string]bool{"王伟": true, "Meera Nair": false} {
+	for name, expected := range map[string]bool{"王伟": true, "Fleet Manager": false} {
 		check := newCheck()
 		check.Facts.CustomerName = name
 

@@ -78,12 +78,12 @@ func TestMobileMustBeInternationalAndIsStoredAsE164(t *testing.T) {
 
 func TestTextMustBePrintableAndIsStoredOnOneLine(t *testing.T) {
 	runCases(t, (*field.Parser).ParseText, []parseCase{
-		{" Meera \t\r\n Nair\u00a0", new("Meera Nair")},
+		{" Fleet \t\r\n Manager\u00a0", new("Fleet Manager")},
 		{"ശ്രീ\u200dകുമാർ", new("ശ്രീ\u200dകുമാർ")},
 		{" \n", nil},
-		{"Meera\x00", nil},
-		{"Meera\x1b", nil},
-		{"Meera\xff", nil},
+		{"Manager\x00", nil},
+		{"Manager\x1b", nil},
+		{"Manager\xff", nil},
 	})
 }
 
@@ -99,7 +99,7 @@ func TestBlankOptionalTextIsNil(t *testing.T) {
 func TestParserKeepsTheFirstError(t *testing.T) {
 	var parser field.Parser
 
-	parser.ParseText("name", "Meera")
+	parser.ParseText("name", "Manager")
 	parser.ParseMobile("mobile", "")
 	parser.ParseEmail("email", "")
 

@@ -31,7 +31,7 @@ func TestCustomerChangesAreLogged(t *testing.T) {
 
 	actions := f.collectActions(func() {
 		path := "/customers/" + f.CreateCustomer().ID.String()
-		f.Patch(path, object{"name": "Meera Nair"})
+		f.Patch(path, object{"name": "Fleet Manager"})
 		f.Post(path+"/invitation", nil)
 		f.Post(path+"/deactivate", nil)
 		f.Post(path+"/reactivate", nil)
@@ -79,7 +79,7 @@ func TestTeamAndStockChangesAreLogged(t *testing.T) {
 	f := newFixture(t).allowAddingStock()
 
 	actions := f.collectActions(func() {
-		f.Post("/installers", buildInstaller("Ravi Kumar"))
+		f.Post("/installers", buildInstaller("Field Engineer"))
 		f.updateInstaller(f.InstallerSession, object{"role": "admin", "active": false})
 		f.updateInstaller(f.InstallerSession, object{"active": true})
 		f.scanDevice(firstSerial)
@@ -144,12 +144,12 @@ func TestMoveEntryNamesBothVehicles(t *testing.T) {
 
 func TestEntriesKeepTheNamesOfTheirTime(t *testing.T) {
 	f := newFixture(t)
-	path := "/customers/" + f.createNamedCustomer("Meera Rao").ID.String()
+	path := "/customers/" + f.createNamedCustomer("Fleet Owner").ID.String()
 
-	f.Patch(path, object{"name": "Meera Nair"}).RequireSuccess()
+	f.Patch(path, object{"name": "Fleet Manager"}).RequireSuccess()
 	f.Delete(path).RequireSuccess()
 
-	assert.Equal(t, []string{"Meera Nair", "Meera Nair", "Meera Rao"}, f.listLoggedCustomerNames(""))
+	assert.Equal(t, []string{"Fleet Manager", "Fleet Manager", "Fleet Owner"}, f.listLoggedCustomerNames(""))
 }
 
 func TestInstallerFilterHoldsAcrossPages(t *testing.T) {

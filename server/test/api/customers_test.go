@@ -40,10 +40,10 @@ func TestCustomerFieldsAreStoredNormalized(t *testing.T) {
 	f := newFixture(t)
 
 	created := testserver.Decode[api.Customer](f.Post("/customers", api.NewCustomer{
-		ID: uuid.New(), Name: " Meera \n Nair ", Mobile: "+91 90000-00100", Email: " Fleet@Lakeside.example", Company: new(" "),
+		ID: uuid.New(), Name: " Fleet \n Manager ", Mobile: "+91 90000-00100", Email: " Fleet@Lakeside.example", Company: new(" "),
 	}))
 
-	assert.Equal(t, "Meera Nair", created.Name)
+	assert.Equal(t, "Fleet Manager", created.Name)
 	assert.Equal(t, "+919000000100", created.Mobile)
 	assert.Equal(t, "fleet@lakeside.example", created.Email)
 	assert.Nil(t, created.Company)
@@ -51,7 +51,7 @@ func TestCustomerFieldsAreStoredNormalized(t *testing.T) {
 
 func TestInvalidCustomerFieldIsNamed(t *testing.T) {
 	f := newFixture(t)
-	valid := object{"id": uuid.New(), "name": "Meera Nair", "mobile": "+919000000100", "email": "fleet@lakeside.example"}
+	valid := object{"id": uuid.New(), "name": "Fleet Manager", "mobile": "+919000000100", "email": "fleet@lakeside.example"}
 
 	for name, value := range map[string]string{"name": "  ", "mobile": "9000000100", "email": "fleet@lakeside"} {
 		requireInvalidField(t, f.Post("/customers", lo.Assign(valid, object{name: value})), name)
@@ -91,9 +91,9 @@ func TestCustomerEditChangesOnlyTheGivenFields(t *testing.T) {
 	path := "/customers/" + expected.ID.String()
 
 	f.Patch(path, object{"company": "Lakeside Logistics"}).RequireSuccess()
-	f.Installer.Patch(path, object{"name": "Meera Nair"}).RequireSuccess()
+	f.Installer.Patch(path, object{"name": "Fleet Manager"}).RequireSuccess()
 
-	expected.Name, expected.Company = "Meera Nair", new("Lakeside Logistics")
+	expected.Name, expected.Company = "Fleet Manager", new("Lakeside Logistics")
 	assert.Equal(t, expected, f.getCustomer(expected.ID))
 }
 
@@ -109,22 +109,22 @@ func TestNullClearsTheCompany(t *testing.T) {
 
 func TestCustomersArePagedByNameWhateverItsCaseOrAccents(t *testing.T) {
 	f := newFixture(t)
-	for _, name := range []string{"Zoya", "Élodie", "anil", "Farah", "Élodie"} {
+	for _, name := range []string{"Zonal Depot", "Étoile Taxis", "airport desk", "Fleet Owner", "Étoile Taxis"} {
 		f.createNamedCustomer(name)
 	}
 
-	assert.Equal(t, []string{"anil", "Élodie", "Élodie", "Farah", "Zoya"}, f.listCustomerNames("limit=2"))
+	assert.Equal(t, []string{"airport desk", "Étoile Taxis", "Étoile Taxis", "Fleet Owner", "Zonal Depot"}, f.listCustomerNames("limit=2"))
 }
 
 func TestCustomerSearchMatchesNameCompanyEmailOrMobile(t *testing.T) {
 	f := newFixture(t)
-	f.createNamedCustomer("Ravi Kumar")
+	f.createNamedCustomer("Fleet Owner")
 	f.Post("/customers", api.NewCustomer{
-		ID: uuid.New(), Name: "José Müller", Company: new("श्री Logistics"), Email: "desk@lakeside.example", Mobile: "+919876500321",
+		ID: uuid.New(), Name: "Café Zürich", Company: new("श्री Logistics"), Email: "desk@lakeside.example", Mobile: "+919876500321",
 	}).RequireSuccess()
 
-	for _, search := range []string{"jose  MULLER", "श्री", "logist", "desk@lake", "00321", "098765 00321", "+91 98765-00321"} {
-		assert.Equal(t, []string{"José Müller"}, f.listCustomerNames("search="+url.QueryEscape(search)), search)
+	for _, search := range []string{"cafe  ZURICH", "श्री", "logist", "desk@lake", "00321", "098765 00321", "+91 98765-00321"} {
+		assert.Equal(t, []string{"Café Zürich"}, f.listCustomerNames("search="+url.QueryEscape(search)), search)
 	}
 }
 

@@ -70,7 +70,7 @@ func TestDigestNamesTheVehicleTheKindAndTheCustomer(t *testing.T) {
 func TestDigestGoesOnlyToTheDealersAdmins(t *testing.T) {
 	f := newDigestFixture(t, "2030-03-01 12:00:00", "UTC")
 	f.addDealer()
-	secondAdmin := buildInstaller("Ravi Kumar")
+	secondAdmin := buildInstaller("Field Engineer")
 	secondAdmin.Role = api.RoleAdmin
 	f.Post("/installers", secondAdmin).RequireSuccess()
 	f.createExpiries("2030-03-31")

@@ -81,7 +81,7 @@ func TestInvalidIdempotencyKeyIsRefused(t *testing.T) {
 	path := "/customers/" + f.CreateCustomer().ID.String()
 
 	for _, key := range []string{"key\xff", strings.Repeat("k", 101)} {
-		requireInvalidField(t, f.WithHeader("Idempotency-Key", key).Patch(path, object{"name": "Meera"}), "Idempotency-Key")
+		requireInvalidField(t, f.WithHeader("Idempotency-Key", key).Patch(path, object{"name": "Manager"}), "Idempotency-Key")
 	}
 }
 
@@ -177,14 +177,14 @@ func TestYearThatIsNotAPlainIntegerIsRefused(t *testing.T) {
 func TestMissingRequiredFieldIsNamed(t *testing.T) {
 	f := newFixture(t)
 
-	requireInvalidField(t, f.Post("/customers", object{"name": "Meera", "mobile": "+919000000100", "email": "a@b.example"}), "id")
+	requireInvalidField(t, f.Post("/customers", object{"name": "Manager", "mobile": "+919000000100", "email": "a@b.example"}), "id")
 }
 
 func TestBodyThatIsNotOneJSONObjectIsRefused(t *testing.T) {
 	f := newFixture(t)
 	path := "/customers/" + f.CreateCustomer().ID.String()
 
-	for _, body := range []string{``, `null`, `[]`, `"text"`, `{"name":`, `{"name":"Meera"} {}`} {
+	for _, body := range []string{``, `null`, `[]`, `"text"`, `{"name":`, `{"name":"Manager"} {}`} {
 		f.runSubtest(body, func(t *testing.T, f fixture) { requireInvalidField(t, f.Patch(path, []byte(body)), "body") })
 	}
 }

@@ -41,25 +41,25 @@ func (f fixture) createCustomerDuringMailOutage() api.Customer {
 func TestInvitationHasTheNamesAndTheLinkInBothParts(t *testing.T) {
 	f := newFixture(t)
 
-	created := f.createNamedCustomer("José Müller")
+	created := f.createNamedCustomer("Café Zürich")
 
 	message := f.waitForMail(created.Email, 0)
 	for _, part := range []string{message.Text, message.HTML} {
-		assert.Contains(t, part, "José Müller")
+		assert.Contains(t, part, "Café Zürich")
 		assert.Contains(t, part, f.AdminSession.Dealer.Name)
 		assert.Contains(t, part, f.API.BaseURL+f.getInvitationPath(created.Email))
 	}
 }
 
 func TestInvitationEscapesNamesOnlyInItsHTMLPart(t *testing.T) {
-	const name = "<i>Nair & Sons</i>"
+	const name = "<i>Bus & Coach</i>"
 	f := newFixture(t)
 	f.updateDealer(dbgen.UpdateDealerParams{Name: new(name)})
 
 	message := f.waitForMail(f.createNamedCustomer(name).Email, 0)
 
 	assert.NotContains(t, message.HTML, "<i>")
-	assert.Contains(t, message.HTML, "Hello &lt;i&gt;Nair &amp; Sons&lt;/i&gt;,")
+	assert.Contains(t, message.HTML, "Hello &lt;i&gt;Bus &amp; Coach&lt;/i&gt;,")
 	assert.Contains(t, message.Text, "Hello "+name+",")
 }
 
@@ -164,7 +164,7 @@ func TestEditThatKeepsTheEmailSendsNoInvitation(t *testing.T) {
 	f := newFixture(t)
 	created := f.CreateCustomer()
 
-	f.Patch("/customers/"+created.ID.String(), object{"name": "Meera", "email": strings.ToUpper(created.Email)}).RequireSuccess()
+	f.Patch("/customers/"+created.ID.String(), object{"name": "Manager", "email": strings.ToUpper(created.Email)}).RequireSuccess()
 
 	assert.Len(t, f.listMail(created.Email), 1)
 }

@@ -129,11 +129,11 @@ func TestLinkSentToAWrongAddressDoesNotShowTheCorrectedOne(t *testing.T) {
 
 func TestPageEscapesTheDealerName(t *testing.T) {
 	f := newFixture(t)
-	f.updateDealer(dbgen.UpdateDealerParams{Name: new("<i>Nair & Sons</i>")})
+	f.updateDealer(dbgen.UpdateDealerParams{Name: new("<i>Bus & Coach</i>")})
 
 	response := f.anonymous.Get(f.getInvitationPath(f.CreateCustomer().Email))
 
-	requirePage(t, response, http.StatusOK, "&lt;i&gt;Nair &amp; Sons&lt;/i&gt;")
+	requirePage(t, response, http.StatusOK, "&lt;i&gt;Bus &amp; Coach&lt;/i&gt;")
 }
 
 func TestPageKeepsItsLinkOutOfCachesAndReferrers(t *testing.T) {

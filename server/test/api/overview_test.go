@@ -107,13 +107,13 @@ func TestSearchFindsDevicesVehiclesAndCustomers(t *testing.T) {
 	f.requireImported(buildRow(firstSerial))
 	vehicle := f.createRegisteredVehicle("KA01AB7788")
 	f.requireMapped(buildMapping(f.getDevice(firstSerial).ID, vehicle.ID))
-	f.Patch("/customers/"+vehicle.CustomerID.String(), object{"name": "Meera Nair", "mobile": "+919876500321"}).RequireSuccess()
+	f.Patch("/customers/"+vehicle.CustomerID.String(), object{"name": "Fleet Manager", "mobile": "+919876500321"}).RequireSuccess()
 
 	for query, expected := range map[string][]string{
 		"441013":      {firstSerial},
 		"ka 01 ab":    {firstSerial, "KA01AB7788"},
-		"meera":       {"Meera Nair"},
-		"98765 00321": {"Meera Nair"},
+		"manager":     {"Fleet Manager"},
+		"98765 00321": {"Fleet Manager"},
 		"unknown":     nil,
 	} {
 		assert.Equal(t, expected, f.searchRecords(query), query)

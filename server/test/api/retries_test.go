@@ -22,7 +22,7 @@ type createRequest struct {
 func (f fixture) buildCreateRequests() map[string]createRequest {
 	mapping := f.createMapping()
 	return map[string]createRequest{
-		"installers": {"/installers", buildInstaller("Ravi Kumar")},
+		"installers": {"/installers", buildInstaller("Field Engineer")},
 		"customers":  {"/customers", testserver.BuildCustomer()},
 		"vehicles":   {"/vehicles", testserver.BuildVehicle(mapping.Vehicle.CustomerID)},
 		"documents":  {"/documents", buildDocument(mapping.VehicleID, api.DocumentKindPermit, "2020-03-31")},

@@ -84,8 +84,8 @@ func (r route) buildFields(ids recordIDs) object {
 		"requestCode":     {"email": email},
 		"verifyCode":      {"email": email, "code": "123456"},
 		"changePassword":  {"currentPassword": testserver.Password, "newPassword": newPassword},
-		"createInstaller": {"id": id, "name": "Ravi Kumar", "email": email, "role": "installer"},
-		"createCustomer":  {"id": id, "name": "Meera Nair", "email": email, "mobile": "+919000000100"},
+		"createInstaller": {"id": id, "name": "Field Engineer", "email": email, "role": "installer"},
+		"createCustomer":  {"id": id, "name": "Fleet Manager", "email": email, "mobile": "+919000000100"},
 		"createVehicle": {
 			"id": id, "customerId": ids["customers"], "registration": "KA01AB1234",
 			"make": "Tata", "model": "Ace", "year": 2024, "type": "truck",

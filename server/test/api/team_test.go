@@ -24,7 +24,7 @@ func (f fixture) updateInstaller(session api.Session, changes object) testserver
 
 func TestNewInstallerFirstSignsInByCode(t *testing.T) {
 	f := newFixture(t)
-	created := testserver.Decode[api.Installer](f.Post("/installers", buildInstaller("Ravi Kumar")))
+	created := testserver.Decode[api.Installer](f.Post("/installers", buildInstaller("Field Engineer")))
 
 	session := testserver.Decode[api.Session](f.verifyCode(created.Email, f.receiveCode(created.Email)))
 
@@ -34,14 +34,14 @@ func TestNewInstallerFirstSignsInByCode(t *testing.T) {
 
 func TestNewInstallerHasNoPassword(t *testing.T) {
 	f := newFixture(t)
-	created := testserver.Decode[api.Installer](f.Post("/installers", buildInstaller("Ravi Kumar")))
+	created := testserver.Decode[api.Installer](f.Post("/installers", buildInstaller("Field Engineer")))
 
 	f.signIn(created.Email, testserver.Password).RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidCredentials)
 }
 
 func TestInstallerEmailIsUniqueAcrossDealers(t *testing.T) {
 	f := newFixture(t)
-	input := buildInstaller("Ravi Kumar")
+	input := buildInstaller("Field Engineer")
 	input.Email = strings.ToUpper(f.addDealer().getAdminEmail())
 
 	f.Post("/installers", input).RequireError(http.StatusConflict, api.ErrorCodeInstallerExists)
@@ -49,14 +49,14 @@ func TestInstallerEmailIsUniqueAcrossDealers(t *testing.T) {
 
 func TestInstallersArePagedByNameWhateverItsCase(t *testing.T) {
 	f := newFixture(t)
-	for _, name := range []string{"Zoya", "anil", "Bala", "Bala"} {
+	for _, name := range []string{"Zonal Depot", "airport desk", "Branch Office", "Branch Office"} {
 		f.Post("/installers", buildInstaller(name)).RequireSuccess()
 	}
 
 	installers := listAll[api.Installer](f.Client, "/installers?limit=2")
 
 	names := lo.Map(installers, func(installer api.Installer, _ int) string { return installer.Name })
-	assert.Equal(t, []string{"anil", "Bala", "Bala", "Test Admin", "Test Installer", "Zoya"}, names)
+	assert.Equal(t, []string{"airport desk", "Branch Office", "Branch Office", "Test Admin", "Test Installer", "Zonal Depot"}, names)
 }
 
 func TestRoleChangeAppliesToAnOpenSession(t *testing.T) {
