@@ -91,7 +91,7 @@ func (s *Service) findActiveInstaller(ctx context.Context, email string) (*dbgen
 }
 
 // verifyPassword counts the attempt before it compares, so that concurrent guesses cannot pass the
-// limit, and takes it back on success. A nil hash is an account that cannot sign in.
+// limit, and discounts it on success. A nil hash is an account that cannot sign in.
 func (s *Service) verifyPassword(ctx context.Context, account string, client netip.Addr, hash *string, password string) error {
 	if err := s.countAttempt(ctx, passwordLimit, account, client); err != nil {
 		return err

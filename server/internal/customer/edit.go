@@ -27,7 +27,7 @@ func (s *Service) Create(ctx context.Context, actor identity.Actor, input api.Ne
 	if err != nil || !isNew {
 		return created, err
 	}
-	return s.inviteNow(ctx, actor, input.ID)
+	return s.attemptInvitation(ctx, actor, input.ID)
 }
 
 func insertCustomer(ctx context.Context, tx *database.Tx, actor identity.Actor, input api.NewCustomer) error {
@@ -77,7 +77,7 @@ func (s *Service) Update(
 	if err != nil || !hasNewEmail {
 		return updated, err
 	}
-	return s.inviteNow(ctx, actor, id)
+	return s.attemptInvitation(ctx, actor, id)
 }
 
 func applyChanges(row dbgen.Customer, changes api.CustomerChanges) dbgen.Customer {

@@ -27,7 +27,7 @@ const (
 type Invitation struct {
 	State      LinkState
 	DealerName string
-	// Email is set only while the link is open: an old link may be in a stranger's mailbox.
+	// Email is set only while the link is open: an old link may have gone to a wrong address.
 	Email string
 
 	dealerID, customerID uuid.UUID

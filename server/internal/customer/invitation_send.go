@@ -26,7 +26,7 @@ const (
 	firstRetryDelay  = 10 * time.Second
 )
 
-// InvitationArgs is the job that sends an invitation if the first try did not.
+// InvitationArgs is the job that sends an invitation if the first attempt did not.
 type InvitationArgs struct {
 	DealerID   uuid.UUID `json:"dealerId"`
 	CustomerID uuid.UUID `json:"customerId"`
@@ -54,7 +54,7 @@ func (s *Service) ResendInvitation(ctx context.Context, actor identity.Actor, id
 	if err != nil {
 		return api.Customer{}, err
 	}
-	return s.inviteNow(ctx, actor, id)
+	return s.attemptInvitation(ctx, actor, id)
 }
 
 // RetryInvitation works an InvitationArgs job, unless a later request to invite has superseded it.
@@ -81,8 +81,8 @@ func queueInvitation(ctx context.Context, tx *database.Tx, row dbgen.Customer) e
 		&river.InsertOpts{ScheduledAt: time.Now().Add(firstRetryDelay)})
 }
 
-// inviteNow makes the first try, and returns the customer with its outcome in InviteState.
-func (s *Service) inviteNow(ctx context.Context, actor identity.Actor, id uuid.UUID) (api.Customer, error) {
+// attemptInvitation makes the first attempt, and returns the customer with its outcome in InviteState.
+func (s *Service) attemptInvitation(ctx context.Context, actor identity.Actor, id uuid.UUID) (api.Customer, error) {
 	// A client that disconnects must not leave a sent mail unrecorded, or the retry would repeat it.
 	ctx = context.WithoutCancel(ctx)
 	if err := s.sendDueInvitation(ctx, actor.DealerID, id, firstSendTimeout); err != nil {

@@ -48,7 +48,7 @@ func (s *Service) Reactivate(ctx context.Context, actor identity.Actor, id uuid.
 	if err != nil || !needsInvitation {
 		return reactivated, err
 	}
-	return s.inviteNow(ctx, actor, id)
+	return s.attemptInvitation(ctx, actor, id)
 }
 
 // Delete removes a customer who has no vehicles. The row stays, so that history can name it.

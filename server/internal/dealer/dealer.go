@@ -1,4 +1,4 @@
-// Package dealer manages dealers for the operator.
+// Package dealer manages dealers' names and settings.
 package dealer
 
 import (

@@ -14,14 +14,14 @@ import (
 )
 
 const (
-	// slotTimeout is how long a request waits for its turn before it gets a 503.
+	// slotTimeout is how long a request waits for a slot before it gets a 503.
 	slotTimeout = time.Second
 	// uploadIdleTimeout is how long an upload may send nothing before it gets a 408.
 	uploadIdleTimeout = 20 * time.Second
 )
 
-// requestLimits bounds one class of requests. Each class has its own slots, so that a flood of one
-// kind cannot starve the others.
+// requestLimits bounds one class of requests. Each class has its own slots, so that overload of one
+// class cannot starve the others.
 type requestLimits struct {
 	maxConcurrent int
 	maxBodyBytes  int64

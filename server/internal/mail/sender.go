@@ -49,7 +49,7 @@ func NewSender(smtpURL, from string) (*Sender, error) {
 	}, nil
 }
 
-// Send delivers one message, and gives up when ctx ends.
+// Send delivers one message, and aborts when ctx ends.
 func (s *Sender) Send(ctx context.Context, message Message) error {
 	encoded, err := s.encodeMessage(message)
 	if err != nil {

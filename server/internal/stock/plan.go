@@ -25,7 +25,7 @@ type deviceRecord struct {
 type importPlan struct {
 	counts  ImportCounts
 	records []deviceRecord
-	// releasedTrackerIDs are given up by one row, and free for another row to take.
+	// releasedTrackerIDs are removed by one row, and available to another.
 	releasedTrackerIDs map[string]bool
 }
 

@@ -15,7 +15,7 @@ func newDeviceSet(capacity int) *deviceSet {
 	return &deviceSet{rows: make([]Row, 0, capacity), indexByIdentifier: make(map[string]int, capacity)}
 }
 
-// add appends row, unless it repeats an earlier row or clashes with one. Only a clash is an error.
+// add appends row, unless it repeats an earlier row or conflicts with one. Only a conflict is an error.
 func (s *deviceSet) add(row Row) error {
 	if index, exists := s.indexByIdentifier[row.Serial]; exists {
 		return checkRepeatedSerial(s.rows[index], row)

@@ -33,7 +33,7 @@ func TestReadKeepsDeviceBesideTheWordTotal(t *testing.T) {
 	assert.Equal(t, imei, readSingleRow(t, "Customer,IMEI,Model\nTotal,356307042417529,FMB920").Serial)
 }
 
-func TestReadRejectsClashingIdentifiers(t *testing.T) {
+func TestReadRejectsConflictingIdentifiers(t *testing.T) {
 	for name, line := range map[string]string{
 		"serial with another model": "356307042417529,GV57,9170000001",
 		"tracker id twice":          "356307042448820,FMB920,9170000001",

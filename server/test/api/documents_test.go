@@ -96,7 +96,7 @@ func TestFileOverTenMegabytesIsRefused(t *testing.T) {
 	assert.Equal(t, new("file"), body.Field)
 }
 
-func TestImageOfAbsurdDimensionsIsRefused(t *testing.T) {
+func TestImageOverThePixelLimitIsRefused(t *testing.T) {
 	newFixture(t).uploadFile(encodeOversizedPNG(100_000)).RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodeTooLarge)
 }
 

@@ -171,7 +171,7 @@ func (m *fleetModel) removeDevice(t *rapid.T) {
 	}
 }
 
-// retireDevice spares the first two devices, so that a long sequence still has some to move.
+// retireDevice excludes the first two devices, so that a long sequence still has some to move.
 func (m *fleetModel) retireDevice(t *rapid.T) {
 	device := m.devices[rapid.IntRange(2, len(m.devices)-1).Draw(t, "device index")]
 	isAllowed := device.status != api.DeviceStatusInstalled

@@ -70,7 +70,7 @@ func TestDeletingAPhotoKeepsItsConcurrentReplacement(t *testing.T) {
 	mapping := f.createMapping()
 	replaced := f.createPhoto(mapping.ID, api.PhotoKindWiring)
 
-	f.sendBehindDeviceLock(mapping.DeviceID,
+	f.queueOnDeviceLock(mapping.DeviceID,
 		func() (apiclient.Response, error) {
 			return f.API.Send(http.MethodPost, fmt.Sprintf("/mappings/%s/photos", mapping.ID), buildPhoto(replaced.Kind))
 		},

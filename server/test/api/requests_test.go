@@ -69,8 +69,8 @@ func (f fixture) postConcurrently(requestCount int, path string, buildBody func(
 	})
 }
 
-// sendBehindDeviceLock holds the device's row lock until all requests wait for it, in their order.
-func (f fixture) sendBehindDeviceLock(deviceID uuid.UUID, requests ...func() (apiclient.Response, error)) {
+// queueOnDeviceLock holds the device's row lock until all requests wait for it, in their order.
+func (f fixture) queueOnDeviceLock(deviceID uuid.UUID, requests ...func() (apiclient.Response, error)) {
 	f.t.Helper()
 	var group errgroup.Group
 	require.NoError(f.t, f.server.DB.WithSystemTx(f.t.Context(), func(tx *database.Tx) error {

@@ -100,7 +100,7 @@ func TestLastActiveAdminCannotBeRemoved(t *testing.T) {
 	}
 }
 
-func TestTwoAdminsSteppingDownConcurrentlyLeaveOneAdmin(t *testing.T) {
+func TestTwoConcurrentDemotionsLeaveOneAdmin(t *testing.T) {
 	f := newFixture(t)
 	f.updateInstaller(f.InstallerSession, object{"role": "admin"}).RequireSuccess()
 	sessions := []api.Session{f.AdminSession, f.InstallerSession}

@@ -12,7 +12,7 @@ import (
 type Dealer struct {
 	Name        string `json:"name"`
 	CanAddStock bool   `json:"canAddStock"`
-	// Installers starts with an admin. They take turns at creating the customers.
+	// Installers starts with an admin. They create the customers in round-robin order.
 	Installers []Installer `json:"installers"`
 	Devices    []Device    `json:"devices"`
 	Customers  []Customer  `json:"customers"`
