@@ -96,7 +96,7 @@ func buildDigest(recipient string, renewals []dbgen.Renewal) mail.Message {
 	message := mail.Message{
 		To: recipient, Subject: fmt.Sprintf("%d documents are due for renewal", len(renewals)), SenderName: "Trackwright",
 		Heading:    "Renewals due",
-		Paragraphs: []string{"These documents have reached 30 days or 1 day before their expiry."},
+		Paragraphs: []string{"These documents expire within 30 days, on the dates shown."},
 		Footnote:   "Open “Renewals due” in the app for everything that is due.",
 		Rows: lo.Map(lo.Slice(renewals, 0, maxDigestRows), func(renewal dbgen.Renewal, _ int) mail.Row {
 			return mail.Row{

@@ -6,7 +6,7 @@
   <title>{{.Subject}}</title>
 </head>
 <body style="margin:0;padding:24px 12px;background:#F3F4F6;font-family:Inter,-apple-system,'Segoe UI',Roboto,Arial,sans-serif;color:#111827">
-  <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width:560px;background:#FFFFFF;border-radius:12px;overflow:hidden">
+  <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width:560px;background:#FFFFFF;border-radius:12px;overflow:hidden;word-break:break-word">
     <tr>
       <td style="padding:20px 28px;background:#DC2626;color:#FFFFFF;font-size:18px;font-weight:700">{{.SenderName}}</td>
     </tr>
@@ -24,8 +24,8 @@
         <table width="100%" cellpadding="0" cellspacing="0" style="margin:0 0 16px">
           {{range .}}
           <tr>
-            <td style="padding:10px 0;border-top:1px solid #E5E7EB"><strong>{{.Title}}</strong><br><span style="color:#4B5563;font-size:14px">{{.Subtitle}}</span></td>
-            <td align="right" style="padding:10px 0 10px 12px;border-top:1px solid #E5E7EB;white-space:nowrap">{{.Value}}</td>
+            <td style="padding:10px 0;border-top:1px solid #E5E7EB"><strong>{{.Title}}</strong><div style="color:#4B5563;font-size:14px;line-height:20px">{{.Subtitle}}</div></td>
+            <td align="right" valign="top" style="padding:10px 0 10px 12px;border-top:1px solid #E5E7EB;white-space:nowrap">{{.Value}}</td>
           </tr>
           {{end}}
         </table>
