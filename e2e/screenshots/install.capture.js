@@ -6,10 +6,14 @@ test('sign-in', async ({ app, capture }) => {
   const { admin } = await createWorkingDealer();
   await app.openApp();
   await capture('sign-in', 'Sign in');
+  await app.tapControls('Sign in');
+  await capture('sign-in-invalid', 'Enter your password');
   await app.submitCredentials({ ...admin, password: 'wrong-password' });
   await capture('sign-in-failed', 'Sign-in failed');
   await app.tapControls('E-mail me a code');
   await capture('sign-in-code', 'Check your e-mail');
+  await app.fillFields({ '6-digit code': '000000' });
+  await capture('sign-in-code-failed', 'The code is wrong or has expired.');
   await app.setOffline(true);
   await app.tapControls('Use password', 'Sign in');
   await capture('sign-in-offline', "You're offline");
@@ -26,7 +30,7 @@ test('a whole install', async ({ app, capture }) => {
   await capture('add-vehicle-2', 'Label hard to reach?');
   await app.scanCode(serial);
   await app.tapControls('Next: documents');
-  await capture('add-vehicle-3-errors', 'Enter the make');
+  await capture('add-vehicle-3-invalid', 'Enter the make');
   await app.fillVehicle();
   await app.tapControls('Truck');
   await capture('add-vehicle-3', 'Connected');
@@ -37,9 +41,6 @@ test('a whole install', async ({ app, capture }) => {
   await capture('add-vehicle-4', 'Required');
   await app.pickDate('Set expiry date', '2031-03-31');
   await app.tapControls('Save');
-  await app.getText('Fitted to KA01AB1234').waitFor();
-  await app.page.reload();
-  await app.tapControls('Devices', serial);
   await capture('device-live', 'Turn the ignition on, then off');
   await turnKeyOnAndOff(serial);
   await capture('device-live-ready', 'Every signal is good');

@@ -1,3 +1,4 @@
+const { PDF_FILE } = require('../support/test');
 const { createWorkingDealer, test } = require('./support');
 
 test('customers and vehicles', async ({ app, capture }) => {
@@ -11,7 +12,11 @@ test('customers and vehicles', async ({ app, capture }) => {
   await capture('new-customer-duplicate', 'Customer already exists');
   await app.tapControls('Open');
   await capture('customer', 'KA05MN7781');
-  await app.tapControls('More actions', 'Deactivate');
+  await app.tapControls('Edit customer');
+  await capture('edit-customer', 'Save customer');
+  await app.tapControls('Go back', 'More actions');
+  await capture('customer-menu', 'Delete customer');
+  await app.tapControls('Deactivate');
   await capture('confirmation', 'Deactivate Lakeside Logistics?');
   await app.tapControls('Cancel', 'KA05MN7781');
   await capture('vehicle', 'Expired');
@@ -19,6 +24,15 @@ test('customers and vehicles', async ({ app, capture }) => {
   await capture('document', 'Change date');
   await app.tapControls('Replace');
   await capture('document-form', 'Save document');
+  await app.chooseFile('Choose file', { ...PDF_FILE, buffer: Buffer.from('plain text') });
+  await capture('document-form-refused', 'This file is not a JPEG, PNG or PDF.');
+  await app.tapControls('Use camera', 'Take photo', 'Save document');
+  await capture('document-form-invalid', 'Set the expiry date to save this document');
+  await app.tapControls('Remove Insurance');
+  await app.chooseFile('Choose file', PDF_FILE);
+  await app.pickDate('Set expiry date', '2031-03-31');
+  await app.tapControls('Save document', 'Insurance 31 Mar 2031');
+  await capture('document-pdf', 'Open PDF');
   await app.tapControls('Go back', 'Edit vehicle');
   await capture('edit-vehicle', 'Save vehicle');
   await app.tapControls('Scan the VIN');
@@ -44,6 +58,8 @@ test('devices and mappings', async ({ app, capture }) => {
   await capture('vehicle-picker', 'KA03HT9052');
   await app.tapControls('KA03HT9052');
   await capture('change-vehicle', 'Confirm move');
+  await app.tapControls('Send for service');
+  await capture('change-vehicle-service', 'Confirm service');
   await app.tapControls('Go back', 'More actions', 'History', 'KA05MN7781');
   await capture('installation', 'Passed, with certificate');
   await app.tapControls(
@@ -58,19 +74,24 @@ test('devices and mappings', async ({ app, capture }) => {
   await capture('replace-device', 'Goes for service');
 
   await app.page.reload();
+  await app.tapControls('Accounts', 'Lakeside Logistics', 'KA03HT9052', 'Fit device');
+  await capture('fit-device-scan', 'Scan the new device');
+  await app.scanCode(devices[0].serial);
+  await capture('fit-device', 'Confirm fitting');
+  await app.failRequests('/mappings{,/*}');
+  await app.tapControls('Confirm fitting');
+  await capture('fit-device-error', 'Check what happened');
+
+  await app.page.reload();
   await app.tapControls('Change Vehicle');
   await app.scanCode(devices.find((device) => device.isRetired).serial);
   await capture('change-vehicle-retired', 'This device is retired');
   await app.tapControls('Scan another device');
   await app.scanCode(findSerial('KA02JK1187'));
   await capture('change-vehicle-in-service', 'Return from service');
-  await app.tapControls(
-    'Go back',
-    '1 device in service',
-    findSerial('KA02JK1187'),
-    'More actions',
-    'History',
-  );
+  await app.tapControls('Go back', '1 device in service', findSerial('KA02JK1187'));
+  await capture('device-live-in-service', 'Ignition');
+  await app.tapControls('More actions', 'History');
   await capture('device-history', 'Service tickets');
 });
 
@@ -82,13 +103,19 @@ test('the rest of Home', async ({ app, capture }) => {
   await capture('search-results', 'KA41B6630');
   await app.tapControls('Go back', '5 renewals due');
   await capture('renewals', 'Expired');
+  await app.tapControls('Go back', '1 device not reporting');
+  await capture('silent', 'TN09BW2093');
+  await app.tapControls('Go back', '1 device in service');
+  await capture('in-service', 'In service');
   await app.tapControls('Go back', 'User menu');
   await capture('user-menu', 'Sign out');
   await app.tapControls('Activity Log');
   await capture('activity', 'Today');
   await app.tapControls('Go back', 'User menu', 'Team');
   await capture('team', 'Field Installer');
-  await app.tapControls('Add installer');
+  await app.tapControls('Field Installer');
+  await capture('team-member', 'Make admin');
+  await app.tapControls('Close', 'Add installer');
   await capture('add-installer', 'Add to team');
   await app.tapControls('Go back', 'Go back', 'User menu', 'Change password');
   await capture('change-password', 'Save password');
