@@ -1,17 +1,17 @@
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { IconButton } from '../../components/IconButton';
 import { Pencil, Plus, Truck } from '../../components/icons';
 import { PagedList } from '../../components/PagedList';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { VehicleListItem } from '../../components/VehicleListItem';
 import { useRecord, useRecordList } from '../../hooks/useRecords';
 import { CUSTOMERS, VEHICLES } from '../../queries/resources';
-import { CustomerCard } from './CustomerCard';
 import { CustomerMenu } from './CustomerMenu';
+import { CustomerSummary } from './CustomerSummary';
 
 const TITLE = 'Customer';
 
@@ -22,7 +22,7 @@ export function CustomerDetailScreen({ navigation, route }) {
   const customer = query.data;
 
   if (!customer) {
-    return <PlaceholderScreen title={TITLE} query={query} />;
+    return <FallbackScreen title={TITLE} query={query} />;
   }
   const items = vehicles.items ?? (customer.vehicleCount === 0 ? [] : undefined);
   const addVehicle = () =>
@@ -51,7 +51,7 @@ export function CustomerDetailScreen({ navigation, route }) {
         }}
         header={
           <>
-            <CustomerCard customer={customer} />
+            <CustomerSummary customer={customer} />
             <SectionHeader title="Vehicles" />
           </>
         }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { showSavedToast } from '../../components/toasts';
 import { useWorkspace } from '../../context/workspace';
 import { useRecord } from '../../hooks/useRecords';
@@ -15,7 +15,7 @@ export function EditCustomerScreen({ navigation, route }) {
   return query.data ? (
     <CustomerEditor customer={query.data} onSaved={navigation.goBack} />
   ) : (
-    <PlaceholderScreen title={TITLE} query={query} />
+    <FallbackScreen title={TITLE} query={query} />
   );
 }
 

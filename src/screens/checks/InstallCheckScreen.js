@@ -2,8 +2,8 @@ import { ActionRow } from '../../components/ActionRow';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { RowGroup } from '../../components/Card';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { Mail, Plus, Radio, Share2 } from '../../components/icons';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Plate } from '../../components/Plate';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -30,7 +30,7 @@ export function InstallCheckScreen({ navigation, route }) {
   const check = query.data;
 
   if (!check) {
-    return <PlaceholderScreen title={TITLE} hasDarkHeader query={query} />;
+    return <FallbackScreen title={TITLE} hasDarkHeader query={query} />;
   }
   const summary = (
     <CheckSummary

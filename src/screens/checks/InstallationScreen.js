@@ -1,9 +1,9 @@
 import { Badge } from '../../components/Badge';
 import { Card, RowGroup } from '../../components/Card';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { CircleCheck, CircleX, Trash, User } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { DeviceRow, VehicleRow } from '../../components/recordRows';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -35,7 +35,7 @@ export function InstallationScreen({ navigation, route }) {
   const mapping = query.data;
 
   if (!mapping) {
-    return <PlaceholderScreen title={TITLE} query={query} />;
+    return <FallbackScreen title={TITLE} query={query} />;
   }
   const openVehicle = () => navigation.navigate('VehicleDetail', { vehicleId: mapping.vehicleId });
   const header = (

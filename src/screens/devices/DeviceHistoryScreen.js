@@ -1,8 +1,8 @@
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { Package } from '../../components/icons';
 import { OutdatedNotice } from '../../components/OutdatedNotice';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { VehicleRow } from '../../components/recordRows';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -26,7 +26,7 @@ export function DeviceHistoryScreen({ navigation, route }) {
     headerContent: <Serial serial={serial} large color={FIXED_COLORS.white} />,
   };
   if (!query.data) {
-    return <PlaceholderScreen {...screenProps} query={query} />;
+    return <FallbackScreen {...screenProps} query={query} />;
   }
 
   const { mappings, tickets } = query.data;

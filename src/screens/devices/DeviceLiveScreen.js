@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { ConnectivityBanner } from '../../components/ConnectivityBanner';
 import { EmptyState } from '../../components/EmptyState';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { CloudOff } from '../../components/icons';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Skeleton } from '../../components/Skeleton';
@@ -29,7 +29,7 @@ export function DeviceLiveScreen({ route }) {
   const isLive = status === 'live';
 
   if (!device) {
-    return <PlaceholderScreen title={TITLE} hasDarkHeader query={deviceQuery} />;
+    return <FallbackScreen title={TITLE} hasDarkHeader query={deviceQuery} />;
   }
   return (
     <Screen

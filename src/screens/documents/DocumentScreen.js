@@ -4,8 +4,8 @@ import { OverflowMenu } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DateDialog } from '../../components/DateDialog';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { CalendarX, Trash } from '../../components/icons';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { DocumentBadge } from '../../components/statusBadges';
 import { showSavedToast, showSuccessToast } from '../../components/toasts';
@@ -36,7 +36,7 @@ export function DocumentScreen({ navigation, route }) {
 
   if (!document) {
     return (
-      <PlaceholderScreen
+      <FallbackScreen
         title="Document"
         hasDarkHeader
         query={{ ...query, error: query.data ? { code: 'not_found' } : query.error }}

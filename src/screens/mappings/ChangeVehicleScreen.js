@@ -1,8 +1,8 @@
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { Archive, ScanLine } from '../../components/icons';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { DeviceRow } from '../../components/recordRows';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -18,7 +18,7 @@ export function ChangeVehicleScreen({ navigation, route }) {
   const device = query.data;
 
   if (!device) {
-    return <PlaceholderScreen title={TITLE} query={query} />;
+    return <FallbackScreen title={TITLE} query={query} />;
   }
   if (device.status !== 'retired') {
     return <ChangeVehicleForm title={TITLE} device={device} target={route.params.pickedVehicle} />;

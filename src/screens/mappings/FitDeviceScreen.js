@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { ScanBarcode, ScanLine } from '../../components/icons';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { VehicleCaption } from '../../components/VehicleCaption';
@@ -24,7 +24,7 @@ export function FitDeviceScreen({ navigation, route }) {
     navigation.setParams({ serials: scanned, confirmedDevice: undefined });
 
   if (!vehicle) {
-    return <PlaceholderScreen title={title} query={query} />;
+    return <FallbackScreen title={title} query={query} />;
   }
   if (serials) {
     return (
@@ -82,6 +82,6 @@ function ScannedDevice({ serials: [serial, ...otherSerials], ...formProps }) {
   return query.data ? (
     <FitDeviceForm {...formProps} device={query.data} />
   ) : (
-    <PlaceholderScreen title={title} query={query} />
+    <FallbackScreen title={title} query={query} />
   );
 }

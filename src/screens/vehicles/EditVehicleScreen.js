@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { showSavedToast } from '../../components/toasts';
@@ -22,7 +22,7 @@ export function EditVehicleScreen({ navigation, route }) {
   return query.data ? (
     <VehicleEditor vehicle={query.data} navigation={navigation} />
   ) : (
-    <PlaceholderScreen title={TITLE} query={query} />
+    <FallbackScreen title={TITLE} query={query} />
   );
 }
 

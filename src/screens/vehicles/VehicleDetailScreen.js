@@ -2,11 +2,11 @@ import { useStore } from 'zustand';
 
 import { RowGroup } from '../../components/Card';
 import { DetailList } from '../../components/DetailList';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { IconButton } from '../../components/IconButton';
 import { Link, Pencil, Unlink } from '../../components/icons';
 import { OutdatedNotice } from '../../components/OutdatedNotice';
 import { Placeholder } from '../../components/Placeholder';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { DeviceRow } from '../../components/recordRows';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -19,8 +19,8 @@ import { describeMappingPeriod } from '../../utils/mappings';
 import { formatDate } from '../../utils/time';
 import { DocumentList } from '../documents/DocumentList';
 import { FitDeviceButton } from './FitDeviceButton';
-import { VehicleCard } from './VehicleCard';
 import { VehicleMenu } from './VehicleMenu';
+import { VehicleSummary } from './VehicleSummary';
 
 const TITLE = 'Vehicle';
 
@@ -34,7 +34,7 @@ export function VehicleDetailScreen({ navigation, route }) {
   );
 
   if (!vehicle) {
-    return <PlaceholderScreen title={TITLE} query={query} />;
+    return <FallbackScreen title={TITLE} query={query} />;
   }
   return (
     <Screen
@@ -59,7 +59,7 @@ export function VehicleDetailScreen({ navigation, route }) {
         {vehicle.documents && !vehicle.isLocal && (
           <OutdatedNotice query={query} subject="vehicle" />
         )}
-        <VehicleCard vehicle={vehicle} scannedSerial={scannedSerials?.[0]} />
+        <VehicleSummary vehicle={vehicle} scannedSerial={scannedSerials?.[0]} />
         {/* A vehicle that is known only from a list has no documents or mappings yet. */}
         {vehicle.documents ? (
           <DocumentList vehicle={vehicle} />

@@ -3,7 +3,7 @@ import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 
 /** A screen whose record has not arrived. */
-export function PlaceholderScreen({ query, ...screenProps }) {
+export function FallbackScreen({ query, ...screenProps }) {
   return (
     <Screen {...screenProps}>
       <ScrollContent>

@@ -19,7 +19,7 @@ const INVITE_DETAILS = {
   failed: 'Check the e-mail, then resend',
 };
 
-export function CustomerCard({ customer }) {
+export function CustomerSummary({ customer }) {
   const { links } = useAdapters();
   const { api, queryClient } = useWorkspace();
   const isOnline = useIsOnline();

@@ -13,7 +13,7 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { getConnectionState } from '../../utils/connection';
 import { formatVehicleName, joinDetails } from '../../utils/text';
 
-export function VehicleCard({ vehicle, scannedSerial }) {
+export function VehicleSummary({ vehicle, scannedSerial }) {
   return (
     <RowGroup>
       <Row
