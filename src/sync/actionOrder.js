@@ -99,10 +99,10 @@ export function appendAction(actions, action) {
   if (!refused || editsOtherFields(action, refused)) {
     return [...actions, action];
   }
-  // The dependents move to the end too, since a correction may refer to a record queued later.
-  const dependents = getDependents(actions, refused).filter((other) => !related.includes(other));
-  const others = actions.filter((other) => !related.includes(other) && !dependents.includes(other));
-  return [...others, ...supersedeActions(related, action), ...dependents];
+  // A correction may refer to a record queued later, so it moves to the end, ahead of blocked actions.
+  const blocked = getBlockedActions(actions).filter((other) => !related.includes(other));
+  const others = actions.filter((other) => !related.includes(other) && !blocked.includes(other));
+  return [...others, ...supersedeActions(related, action), ...blocked];
 }
 
 function editsOtherFields(action, earlier) {

@@ -105,6 +105,18 @@ test('a corrected vehicle goes after the newer customer that it now names', () =
   expect(actions.map((action) => action.recordId)).toEqual(['school', 'tanker', 'permit']);
 });
 
+test('correcting a customer keeps the order of two transfers of one vehicle', () => {
+  const firstTransfer = { id: '5', ...buildVehicleUpdate('bus', { customerId: 'dairy' }) };
+  const secondTransfer = { id: '6', ...buildVehicleUpdate('bus', { customerId: 'school' }) };
+
+  const actions = appendAction(
+    [{ ...customer, failure: REFUSAL }, firstTransfer, secondTransfer],
+    buildCustomerUpdate('dairy', { email: 'new@fleet.example' }),
+  );
+
+  expect(actions.map(({ id }) => id)).toEqual([customer.id, '5', '6']);
+});
+
 describe('a document that the server refused', () => {
   const refusedPermit = { ...permit, failure: REFUSAL };
   const replacement = {
