@@ -17,7 +17,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/toasts';
 import { DARK_THEME, LIGHT_THEME } from './constants/paperTheme';
 import { ServicesContext } from './context/services';
-import { AppNavigator } from './navigation/AppNavigator';
+import { RootNavigator } from './navigation/RootNavigator';
 
 const FONT_FILES = {
   Inter_400Regular,
@@ -51,7 +51,7 @@ export function App({ services }) {
             <PaperProvider theme={theme}>
               <StatusBar style="light" />
               <ErrorBoundary onError={services.reportError}>
-                {isReady && <AppNavigator />}
+                {isReady && <RootNavigator />}
               </ErrorBoundary>
               <ToastHost />
             </PaperProvider>

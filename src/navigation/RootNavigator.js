@@ -11,7 +11,7 @@ import { useColors } from '../hooks/useColors';
 import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 import { Stack } from './Stack';
 
-export function AppNavigator() {
+export function RootNavigator() {
   const { workspaceStore, reopenWorkspace, signOut } = useServices();
   const { workspace, openError } = useStore(workspaceStore);
 
