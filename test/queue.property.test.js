@@ -9,6 +9,9 @@ import {
 } from './support/actions';
 import { SyncHarness } from './support/SyncHarness';
 
+// The 1,000 runs take 40 s on an idle machine, and several times that on a busy one.
+jest.setTimeout(600_000);
+
 const faultArbitrary = fc.constantFrom(500, 503, 'lostRequest', 'lostResponse');
 const eventArbitrary = fc.oneof(
   {
