@@ -8,11 +8,15 @@ JOIN devices d ON (d.dealer_id, d.id) = (i.dealer_id, i.device_id)
 WHERE i.identifier = $1;
 
 -- name: GetLastContacts :many
+-- Under the row policies, device_contacts would read and sort all of a device's reports.
 SELECT requested.id::uuid AS device_id, latest.received_at
 FROM unnest(@device_ids::uuid[]) AS requested (id)
 CROSS JOIN LATERAL (
-    SELECT c.received_at FROM device_contacts c WHERE c.device_id = requested.id
-    ORDER BY c.received_at DESC LIMIT 1
+    SELECT s.received_at FROM device_snapshots s WHERE s.device_id = requested.id
+    UNION ALL (
+        SELECT r.received_at FROM device_reports r WHERE r.device_id = requested.id
+        ORDER BY r.received_at DESC LIMIT 1)
+    ORDER BY 1 DESC LIMIT 1
 ) latest;
 
 -- name: LockDevices :exec
