@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net/http"
 	"net/netip"
+	"sync"
 
 	"github.com/go-chi/chi/v5"
 
@@ -57,9 +58,12 @@ type Server struct {
 	CheckSocketOrigin func(*http.Request) bool
 }
 
+// loadSpec parses the contract once for all of a process's servers, of which the tests start hundreds.
+var loadSpec = sync.OnceValues(api.GetSpec)
+
 // NewHandler returns the handler of every route.
 func (s *Server) NewHandler() (http.Handler, error) {
-	spec, err := api.GetSpec()
+	spec, err := loadSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load the embedded OpenAPI file: %w", err)
 	}

@@ -45,7 +45,8 @@ func (s *Server) newSchemaValidator(spec *openapi3.T) func(http.Handler) http.Ha
 		_, err := time.Parse(time.DateOnly, text)
 		return err
 	}
-	return validator.OapiRequestValidatorWithOptions(spec, &validator.Options{
+	// The validator clears the Servers field, so it gets a copy of the shared spec.
+	return validator.OapiRequestValidatorWithOptions(new(*spec), &validator.Options{
 		DoNotValidateServers: true,
 		Skipper: func(r *http.Request) bool {
 			return r.Method == http.MethodPost && isFileTransfer(findOperation(spec, r))
