@@ -36,7 +36,8 @@ import (
 )
 
 const (
-	maxConcurrentRenders = 2
+	// One rendering can hold a decoded photo of 50 megapixels.
+	maxConcurrentRenders = 1
 	renderQueueTimeout   = 10 * time.Second
 )
 
