@@ -4,19 +4,23 @@ package pubsub
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"slices"
 	"sync"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+
 	"trackwright/internal/database"
+	"trackwright/internal/database/dbgen"
 )
 
 const reconnectDelay = 500 * time.Millisecond
 
 // PostgreSQL keeps every notification until each listener has read it, and refuses NOTIFY once it
 // holds 8 GB. The timeout disconnects the listener of a stalled instance long before that.
-const listenStatement = "SET tcp_user_timeout = '30s'; LISTEN trackwright"
+const listenFormat = "SET tcp_user_timeout = '30s'; LISTEN trackwright; LISTEN %s"
 
 // Hub routes one connection's notifications to this instance's subscribers.
 type Hub struct {
@@ -74,7 +78,11 @@ func (h *Hub) listen(ctx context.Context) error {
 		return err
 	}
 	defer connection.Close(ctx)
-	if _, err := connection.Exec(ctx, listenStatement); err != nil {
+	reportChannel, err := dbgen.New(connection).GetReportChannel(ctx)
+	if err != nil {
+		return err
+	}
+	if _, err := connection.Exec(ctx, fmt.Sprintf(listenFormat, pgx.Identifier{reportChannel}.Sanitize())); err != nil {
 		return err
 	}
 	h.reportMissedBodies()

@@ -51,7 +51,7 @@ func acquireDatabase(t *testing.T) string {
 	return databaseURL
 }
 
-// deleteAllRows keeps the migration history. TRUNCATE would be slower, since it replaces every file.
+// deleteAllRows keeps what migrations wrote. TRUNCATE would be slower, since it replaces every file.
 func deleteAllRows(ctx context.Context, databaseURL string) error {
 	connection, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {
@@ -60,7 +60,7 @@ func deleteAllRows(ctx context.Context, databaseURL string) error {
 	defer connection.Close(ctx)
 	rows, _ := connection.Query(ctx, `
 		SELECT format('DELETE FROM %I', tablename) FROM pg_tables
-		WHERE schemaname = 'public' AND tablename NOT IN ('goose_db_version', 'river_migration')`)
+		WHERE schemaname = 'public' AND tablename NOT IN ('goose_db_version', 'river_migration', 'report_channel')`)
 	deletions, err := pgx.CollectRows(rows, pgx.RowTo[string])
 	if err != nil || len(deletions) == 0 {
 		return err

@@ -109,3 +109,20 @@ func TestStreamClosesBeforeAReportUnderATrackerIDThatAnotherDealerNowHas(t *test
 	assert.Equal(t, websocket.CloseTryAgainLater, closeCode)
 	assert.False(t, slices.ContainsFunc(snapshots, hasVoltage(12.4)))
 }
+
+func TestReportIsNotPublishedOnTheChannelThatAnyDatabaseUserCanName(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	listener, err := f.server.DB.Connect(t.Context())
+	require.NoError(t, err)
+	defer listener.Close(t.Context())
+	_, err = listener.Exec(t.Context(), "LISTEN trackwright")
+	require.NoError(t, err)
+
+	f.sendVoltage(12.4)
+	require.NoError(t, f.server.DB.SystemQueries().PublishTopic(t.Context(), "sentinel"))
+
+	first, err := listener.WaitForNotification(t.Context())
+	require.NoError(t, err)
+	assert.Equal(t, "sentinel", first.Payload)
+}

@@ -18,8 +18,11 @@ WITH incoming AS MATERIALIZED (
     FROM incoming WHERE device_id IS NOT NULL
 )
 SELECT array(SELECT identifier FROM incoming WHERE device_id IS NULL)::text[] AS unknown_identifiers,
-    (SELECT count(pg_notify('trackwright', payload)) FROM unnest(@payloads::text[]) AS payload)
-        AS notification_count;
+    (SELECT count(pg_notify((SELECT name FROM report_channel), payload))
+        FROM unnest(@payloads::text[]) AS payload) AS notification_count;
+
+-- name: GetReportChannel :one
+SELECT name FROM report_channel;
 
 -- name: ListDeviceReports :many
 SELECT report FROM device_reports WHERE device_id = $1 ORDER BY sequence;
