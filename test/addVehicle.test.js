@@ -99,6 +99,19 @@ describe('when the server refuses the vehicle', () => {
   });
 });
 
+test('a vehicle that is refused after the user has left stays in Pending sync', async () => {
+  await openDocumentsStep();
+  server.faults = [DUPLICATE_RESPONSE, DUPLICATE_RESPONSE];
+  server.latencyMs = 3000;
+  await pressText('Save');
+
+  await pressLabel('Go back');
+  await advanceSeconds(7);
+  await pressText('1 to sync');
+
+  expect(screen.getByText('Use existing vehicle')).toBeOnTheScreen();
+});
+
 test('a label scanned offline resolves to the candidate that the dealer owns', async () => {
   server.reads['/devices/TW2400012345'] = { ...DEVICE, id: 'boxed', serial: 'TW2400012345' };
   await setOnline(phone, false);

@@ -17,25 +17,30 @@ export function useVehicleSubmission({ draft, closeDraft, reopenDraft }, onLeave
   const { registration } = fields;
   const serials = device.candidates ?? [device.serial];
 
-  function submitActions() {
-    return queue.submit(
+  function buildActions() {
+    return [
       {
         type: 'createVehicle',
         recordId: vehicleId,
         payload: { customerId: customer.id, ...fields },
         display: { subject: registration, customerName: customer.name },
       },
-      {
-        dependents: Object.entries(draft.documents).map(([kind, document]) =>
-          buildDocumentUpload(document, { vehicleId, registration, kind }),
-        ),
-        // The server ignores a repeated create, so a queued draft must not be edited and saved again.
-        onStored() {
-          closeDraft();
-          saveScannedSerials(registration, serials);
-        },
+      ...Object.entries(draft.documents).map(([kind, document]) =>
+        buildDocumentUpload(document, { vehicleId, registration, kind }),
+      ),
+    ];
+  }
+
+  function submitActions() {
+    const [vehicleAction, ...dependents] = buildActions();
+    return queue.submit(vehicleAction, {
+      dependents,
+      // The server ignores a repeated create, so a queued draft must not be edited and saved again.
+      onStored() {
+        closeDraft();
+        saveScannedSerials(registration, serials);
       },
-    );
+    });
   }
 
   function openNextScreen(syncedVehicle) {
@@ -51,7 +56,13 @@ export function useVehicleSubmission({ draft, closeDraft, reopenDraft }, onLeave
     }
   }
 
-  function restoreDraft(cause) {
+  async function handleRefusal(cause) {
+    // Another draft may have started since the user left, so Pending sync shows the refusal instead.
+    if (!navigation.isFocused()) {
+      await queue.enqueue(...buildActions());
+      onLeave('VehicleDetail', { vehicleId });
+      return;
+    }
     reopenDraft();
     saveScannedSerials(registration, undefined);
     setError(cause);
@@ -62,7 +73,7 @@ export function useVehicleSubmission({ draft, closeDraft, reopenDraft }, onLeave
 
     submitVehicle() {
       setError(null);
-      return submitActions().then(openNextScreen, restoreDraft);
+      return submitActions().then(openNextScreen, handleRefusal);
     },
 
     /** Opens the vehicle that already has the registration, ready to take the scanned device. */
