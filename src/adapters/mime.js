@@ -1,14 +1,16 @@
+// Each pattern matches text that has one character per byte.
 const SIGNATURES = {
-  'image/jpeg': [0xff, 0xd8, 0xff],
-  'image/png': [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a],
-  'application/pdf': [0x25, 0x50, 0x44, 0x46, 0x2d],
+  'image/jpeg': /^\xff\xd8\xff/,
+  'image/png': /^\x89PNG\r\n/,
+  // Web portals often put a byte-order mark or blank lines before a PDF's header.
+  'application/pdf': /^(\xef\xbb\xbf|[ \t\r\n])*%PDF-/,
 };
 
 export const DOCUMENT_MIMES = Object.keys(SIGNATURES);
-export const SIGNATURE_BYTE_COUNT = 8;
+export const SIGNATURE_BYTE_COUNT = 512;
 
 /** Returns the MIME type of a file that starts with `bytes`, or "application/octet-stream". */
 export function detectMime(bytes) {
-  const hasSignature = (mime) => SIGNATURES[mime].every((byte, index) => bytes[index] === byte);
-  return DOCUMENT_MIMES.find(hasSignature) ?? 'application/octet-stream';
+  const text = String.fromCharCode(...bytes);
+  return DOCUMENT_MIMES.find((mime) => SIGNATURES[mime].test(text)) ?? 'application/octet-stream';
 }

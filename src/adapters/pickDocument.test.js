@@ -42,6 +42,7 @@ test('reads the size when the picker omits it', async () => {
 
 test.each([
   ['a PDF', PDF_CONTENT, 'application/pdf'],
+  ['a PDF after a byte-order mark', `\xef\xbb\xbf\r\n${PDF_CONTENT}`, 'application/pdf'],
   ['a JPEG', JPEG_CONTENT, 'image/jpeg'],
   ['a PNG', PNG_CONTENT, 'image/png'],
   ['a text file', 'plain text', 'application/octet-stream'],
