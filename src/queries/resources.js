@@ -8,6 +8,7 @@ function foldText(text) {
   return text
     .trim()
     .toLowerCase()
+    .replaceAll('’', "'")
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
 }
