@@ -34,7 +34,12 @@ const SCREENS = [
   { name: 'check', taps: [...VEHICLE_TAPS, INSTALLATION, 'Passed'] },
   { name: 'device', taps: [...VEHICLE_TAPS, FITTED_DEVICE] },
   { name: 'device-history', taps: [...VEHICLE_TAPS, FITTED_DEVICE, 'More actions', 'History'] },
-  { name: 'signal', taps: [...VEHICLE_TAPS, FITTED_DEVICE, 'Main power'] },
+  {
+    name: 'signal',
+    taps: [...VEHICLE_TAPS, FITTED_DEVICE, 'Main power'],
+    errorText: 'No chart for now',
+    offlineText: /^Offline/,
+  },
   {
     name: 'vehicle-picker',
     taps: ['Devices', /KA01AB1234/, 'More actions', 'Change Vehicle', 'Pick a vehicle'],
@@ -54,14 +59,14 @@ function createSmallDealer() {
 /** Captures the screen that `openScreen` opens: waiting for the server, after a 503, and offline. */
 async function captureUnloadedStates(
   { app, capture },
-  { name, offlineText = OFFLINE_TEXT },
+  { name, errorText = ERROR_TEXT, offlineText = OFFLINE_TEXT },
   openScreen,
 ) {
   const failHeldRequests = await app.holdReads();
   await openScreen();
   await capture(`${name}-loading`);
   failHeldRequests();
-  await capture(`${name}-error`, ERROR_TEXT);
+  await capture(`${name}-error`, errorText);
   await app.setOffline(true);
   await capture(`${name}-uncached`, offlineText);
 }

@@ -52,6 +52,7 @@ export function SignalBoard({ device, snapshot, isLive }) {
         <SignalSheet
           serial={device.serial}
           signal={openSignal}
+          isLive={isLive}
           findings={snapshot.findings.filter((finding) => finding.signalKey === openSignalKey)}
           onClose={() => setOpenSignalKey(null)}
         />

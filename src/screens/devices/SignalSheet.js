@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
+import { CloudOff } from '../../components/icons';
 import { Notice } from '../../components/Notice';
-import { Placeholder } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { Skeleton } from '../../components/Skeleton';
 import { SPACING } from '../../constants/theme';
 import { useWorkspace } from '../../context/workspace';
 import { Finding, StepList } from './Finding';
@@ -20,22 +21,16 @@ import {
 
 const HISTORY_REFRESH_MS = 5000;
 
-export function SignalSheet({ serial, signal, findings, onClose }) {
-  const { api } = useWorkspace();
-  const history = useQuery({
-    queryKey: ['signalHistory', serial],
-    queryFn: () => api.getSignalHistory(serial),
-    refetchInterval: HISTORY_REFRESH_MS,
-    gcTime: 0,
-  });
+export function SignalSheet({ serial, signal, findings, isLive, onClose }) {
   const badge = getSignalBadge(signal);
+  const tone = isLive ? badge.tone : 'neutral';
 
   return (
     <Sheet onClose={onClose}>
       <View style={styles.header}>
         <Row
           icon={getSignalIcon(signal)}
-          tone={badge.tone}
+          tone={tone}
           title={
             <AppText variant="title" role="heading">
               {signal.label} {signal.value && formatSignalValue(signal)}
@@ -43,14 +38,10 @@ export function SignalSheet({ serial, signal, findings, onClose }) {
           }
           subtitle={signal.requirement}
           minTextWidth={140}
-          badge={<Badge {...badge} />}
+          badge={<Badge {...badge} tone={tone} />}
         />
       </View>
-      {history.data ? (
-        <SignalChart history={history.data} signal={signal} />
-      ) : (
-        <Placeholder query={history} isSection pictureHeight={CHART_HEIGHT} />
-      )}
+      <SignalHistory serial={serial} signal={signal} />
       {findings.map((finding) => (
         <Finding key={finding.code} finding={finding} />
       ))}
@@ -73,6 +64,31 @@ export function SignalSheet({ serial, signal, findings, onClose }) {
         <Notice tone="neutral" title={AVAILABILITY_TEXTS.unsupported} message={signal.note} />
       )}
     </Sheet>
+  );
+}
+
+function SignalHistory({ serial, signal }) {
+  const { api } = useWorkspace();
+  const history = useQuery({
+    queryKey: ['signalHistory', serial],
+    queryFn: () => api.getSignalHistory(serial),
+    refetchInterval: HISTORY_REFRESH_MS,
+    gcTime: 0,
+  });
+
+  if (history.data) {
+    return <SignalChart history={history.data} signal={signal} />;
+  }
+  // Each refetch clears `error`, which would bring the skeleton back every few seconds.
+  return history.errorUpdateCount > 0 ? (
+    <Notice
+      tone="neutral"
+      icon={CloudOff}
+      title="No chart for now"
+      message="It appears by itself once the server answers."
+    />
+  ) : (
+    <Skeleton pictureHeight={CHART_HEIGHT} />
   );
 }
 
