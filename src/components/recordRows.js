@@ -6,6 +6,8 @@ import { Row } from './Row';
 import { Serial } from './Serial';
 import { DeviceStatusBadge } from './statusBadges';
 
+const SERIAL_CHARACTER_WIDTH = 10;
+
 /** A row whose title is a plate. `badge` shares the plate's line, so the subtitle has the full width. */
 export function PlateRow({ registration, badge, ...rowProps }) {
   return (
@@ -41,6 +43,7 @@ export function DeviceRow({ device, ...rowProps }) {
       icon={Cpu}
       title={<Serial serial={device.serial} />}
       subtitle={device.model ?? 'Checked when you are back online'}
+      minTextWidth={device.serial.length * SERIAL_CHARACTER_WIDTH}
       badge={device.status && <DeviceStatusBadge status={device.status} />}
       {...rowProps}
     />

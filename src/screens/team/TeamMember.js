@@ -73,7 +73,7 @@ export function TeamMember({ member }) {
             icon={User}
             title={
               <Inline spread>
-                <AppText variant="strong" style={styles.name}>
+                <AppText variant="strong" numberOfLines={2} style={styles.name}>
                   {isSelf ? `${name} (you)` : name}
                 </AppText>
                 <MemberBadge member={member} />
