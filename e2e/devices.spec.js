@@ -96,6 +96,16 @@ test("Home's search finds a device by its last digits", async ({ app }) => {
   await expect(app.getControl(device.serial)).toBeVisible();
 });
 
+test("Home's search says when it leaves matches out", async ({ app }) => {
+  const devices = Array.from({ length: 11 }, () => buildDevice());
+  await app.signIn((await createDealer({ devices })).installer);
+
+  await app.tapControls('Search');
+  await app.typeSearch(devices[0].serial.slice(0, 3));
+
+  await expect(app.getText(/Only the first 10 of each kind/)).toBeVisible();
+});
+
 test('"Needs attention" opens the silent devices', async ({ app }) => {
   const device = buildDevice({ isPaused: true, silentSeconds: 2 * 86_400 });
   const customers = [buildCustomer({ vehicles: [buildVehicle({ deviceSerial: device.serial })] })];

@@ -1,3 +1,4 @@
+import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { CustomerListItem } from '../../components/CustomerListItem';
 import { DeviceListItem } from '../../components/DeviceListItem';
@@ -14,7 +15,7 @@ import { VehicleListItem } from '../../components/VehicleListItem';
 import { useColors } from '../../hooks/useColors';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useSearchHint } from './useSearchHint';
-import { useSearchResults } from './useSearchResults';
+import { MAX_MATCH_COUNT, useSearchResults } from './useSearchResults';
 
 export function SearchScreen({ navigation }) {
   const colors = useColors();
@@ -94,6 +95,11 @@ function SearchResults({ search, navigate }) {
           onPress={() => navigate('CustomerDetail', { customerId: customer.id })}
         />
       ))}
+      {Math.max(devices.length, vehicles.length, customers.length) === MAX_MATCH_COUNT && (
+        <AppText variant="caption" centered>
+          Only the first {MAX_MATCH_COUNT} of each kind are shown. Type more to narrow the search.
+        </AppText>
+      )}
     </>
   );
 }

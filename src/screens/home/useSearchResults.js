@@ -5,7 +5,7 @@ import { useIsResponseSlow } from '../../hooks/useIsResponseSlow';
 import { mergePendingRecords, searchLocalRecords } from '../../queries/listedRecords';
 import { CUSTOMERS, DEVICES, VEHICLES } from '../../queries/resources';
 
-const MAX_MATCH_COUNT = 10;
+export const MAX_MATCH_COUNT = 10;
 
 /** Searches the server, or the records on the phone while the server is slow or unreachable. */
 export function useSearchResults(search) {
