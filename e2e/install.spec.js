@@ -74,6 +74,14 @@ test('an install for an existing customer takes 6 taps', async ({ app }) => {
   expect(app.tapCount).toBe(6);
 });
 
+test('Device Live stops asking for the check once it has passed', async ({ app }) => {
+  await passCheck(app);
+
+  await app.tapControls('Go back');
+
+  await expect(app.getText('This install has passed its check.')).toBeVisible();
+});
+
 test('the badge goes Stale when the tracker stops reporting', async ({ app }) => {
   await openFittedDevice(app, { deviceFields: { isPaused: true, silentSeconds: 180 } });
 

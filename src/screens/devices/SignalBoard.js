@@ -24,6 +24,7 @@ export function SignalBoard({ device, snapshot, isLive }) {
   const findSignal = (key) => signals.find((signal) => signal.key === key);
   const nextStepSignal = findSignal(nextStep.signalKey);
   const openSignal = findSignal(openSignalKey);
+  const isFinished = nextStep.status === 'pass' && device.mapping?.installCheckPassed;
 
   return (
     <>
@@ -32,7 +33,7 @@ export function SignalBoard({ device, snapshot, isLive }) {
           tone={SIGNAL_STATUS_STYLES[nextStep.status].tone}
           icon={nextStepSignal && getSignalIcon(nextStepSignal)}
           title={nextStep.title}
-          message={nextStep.detail}
+          message={isFinished ? 'This install has passed its check.' : nextStep.detail}
           onPress={nextStepSignal && (() => setOpenSignalKey(nextStep.signalKey))}
         />
       )}
