@@ -1,4 +1,4 @@
-const { setTracker, turnKeyOnAndOff } = require('../support/backend');
+const { buildDevice, createDealer, setTracker, turnKeyOnAndOff } = require('../support/backend');
 const { expect, PDF_FILE } = require('../support/test');
 const { createWorkingDealer, test } = require('./support');
 
@@ -79,6 +79,16 @@ test('a faulty install', async ({ app, capture }) => {
   await app.tapControls('Close');
   await app.setOffline(true);
   await capture('device-live-offline', 'Needs connection');
+});
+
+test('devices on the bench', async ({ app, capture }) => {
+  const [healthy, stale] = [buildDevice(), buildDevice({ isPaused: true, silentSeconds: 180 })];
+  await app.signIn((await createDealer({ devices: [healthy, stale] })).installer);
+  await app.tapControls('Devices', stale.serial);
+  await capture('device-live-stale', 'Stale');
+  await turnKeyOnAndOff(healthy.serial);
+  await app.tapControls('Go back', healthy.serial, 'Bench test');
+  await capture('bench-test-passed', 'Bench test passed');
 });
 
 test('scanning', async ({ app, capture }) => {

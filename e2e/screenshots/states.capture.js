@@ -203,3 +203,21 @@ test('very long text', async ({ app, captureStates }) => {
     { name: 'check', taps: [...vehicleTaps, /Fitted since/, 'Passed'], readyText: 'Done' },
   ]);
 });
+
+test('problems on the phone', async ({ app, capture, page }) => {
+  await page.addInitScript(() => localStorage.setItem('preview.reminderPermission', 'denied'));
+  await app.signIn((await createWorkingDealer()).admin);
+  await app.tapControls('5 renewals due');
+  await capture('renewals-reminders-off', 'Reminders are off');
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => key.startsWith('readCache')),
+  );
+  await page.evaluate(() => {
+    const cacheKey = Object.keys(localStorage).find((key) => key.startsWith('readCache'));
+    localStorage.setItem(cacheKey.replace('readCache', 'pendingActions'), 'not JSON');
+  });
+  // The expected crash report would fail the test.
+  await page.addInitScript(() => Object.assign(window, { reportError() {} }));
+  await page.reload();
+  await capture('crash', 'Something went wrong');
+});
