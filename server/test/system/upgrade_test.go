@@ -38,7 +38,7 @@ func TestRecordsOfSchemaVersion3AreReadableAfterAnUpgrade(t *testing.T) {
 	require.Len(t, checks, 1)
 	assert.True(t, checks[0].Passed)
 	admin.Get("/install-checks/" + checks[0].ID.String() + "/certificate").RequireSuccess()
-	assert.Len(t, *testserver.Decode[api.Vehicle](admin.Get("/vehicles/"+mapping.VehicleID.String())).Documents, 1)
+	assert.Len(t, *testserver.Decode[api.Vehicle](admin.Get("/vehicles/" + mapping.VehicleID.String())).Documents, 1)
 	assert.Equal(t, new(12.4), testserver.Decode[api.LiveSnapshot](admin.Get("/devices/"+deviceSerial+"/snapshot")).MainVoltage)
 	assert.Len(t, testserver.Decode[api.ActivityList](admin.Get("/activity")).Items, 5)
 }
