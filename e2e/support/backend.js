@@ -1,9 +1,10 @@
 // What a test does outside the app: the operator's set-up, a colleague's requests, the trackers.
-const { randomInt } = require('node:crypto');
-
 const { API_URL, PANEL_URL } = require('./urls');
 
 const PASSWORD = 'test-password';
+const NUMBERS_PER_WORKER = 10_000;
+
+let lastNumber = 9_000_000 + NUMBERS_PER_WORKER * Number(process.env.TEST_WORKER_INDEX);
 
 async function fetchJson(url, options) {
   const response = await fetch(url, options);
@@ -13,8 +14,14 @@ async function fetchJson(url, options) {
   return response.status === 204 ? null : response.json();
 }
 
+/** Returns seven digits that are unique across Playwright's workers, which share one database. */
+function generateUniqueNumber() {
+  lastNumber += 1;
+  return lastNumber;
+}
+
 function generateSerial() {
-  return `35630704${randomInt(1e6, 1e7)}`;
+  return `35630704${generateUniqueNumber()}`;
 }
 
 function buildDevice(fields) {
@@ -43,7 +50,7 @@ function buildCustomer(fields) {
 
 /** Creates a dealer from a description in the form of dev/seed.json, with an admin and an installer. */
 async function createDealer(spec = {}) {
-  const domain = `southern${randomInt(1e6)}.example`;
+  const domain = `southern${generateUniqueNumber()}.example`;
   const admin = {
     name: 'Workshop Admin',
     email: `admin@${domain}`,
