@@ -80,4 +80,34 @@ describe('signing out', () => {
 
     expect(app.workspace).toBeNull();
   });
+
+  test("ends the server's session even if the stored token can't be removed", async () => {
+    app.services.adapters.secureStorage.removeItem = () => Promise.reject(new Error('locked'));
+
+    await expect(app.services.signOut()).rejects.toThrow('locked');
+    await app.advanceSeconds(0);
+
+    expect(app.server.readRequests).toContainEqual({ path: '/auth/logout' });
+  });
+});
+
+describe('after the app was killed during a sign-out', () => {
+  beforeEach(async () => {
+    await app.setOnline(false);
+    await app.queue.enqueue(buildCustomerCreate('dairy'));
+    app.workspace.queryClient.setQueryData(['customers'], 'Lakeside Logistics');
+    app.workspace.liveSignalsStore.getState().saveSnapshot({ deviceSerial: '356307042417529' });
+    app.phone.scheduledReminders = [{ id: 'renewals' }];
+    await app.advanceSeconds(5);
+    app.phone.secureItems.clear();
+    await app.restartApp();
+  });
+
+  test('the pending actions are all that stays in storage', () => {
+    expect([...app.phone.storedItems.keys()]).toEqual(['pendingActions.dealer.first']);
+  });
+
+  test('the reminders are cancelled', () => {
+    expect(app.phone.scheduledReminders).toEqual([]);
+  });
 });

@@ -34,7 +34,7 @@ export function useBackgroundRefresh() {
   const workspace = useWorkspace();
 
   useEffect(() => {
-    function refreshData() {
+    function refetchIfOnline() {
       if (networkStore.getState().isOnline) {
         workspace.queryClient.refetchQueries({ type: 'active' });
         prefetchData(workspace);
@@ -42,7 +42,10 @@ export function useBackgroundRefresh() {
     }
 
     prefetchData(workspace);
-    const subscriptions = [networkStore.subscribe(refreshData), subscribeToForeground(refreshData)];
+    const subscriptions = [
+      networkStore.subscribe(refetchIfOnline),
+      subscribeToForeground(refetchIfOnline),
+    ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [workspace, networkStore]);
 }

@@ -5,6 +5,7 @@ import { createClient } from '../api/client';
 import { createServerClockStore } from '../stores/serverClock';
 import { createSessionStore, getOwnerKey } from '../stores/session';
 import { createStoredValue, persistStore } from '../stores/storedValue';
+import { clearCaches } from './clearCaches';
 import { createWorkspace } from './workspace';
 
 /** Creates what lives as long as the app, and opens a workspace for whoever signs in. */
@@ -68,6 +69,10 @@ export function createAppServices({ apiUrl, adapters }) {
           reportError,
         ),
       ]);
+      // The app may have been killed during a sign-out, or the keystore may have lost the session.
+      if (!sessionStore.getState().session) {
+        await clearCaches(adapters).catch(reportError);
+      }
       sessionStore.subscribe(({ session }, previous) => {
         if (getOwnerKey(session) !== getOwnerKey(previous.session)) {
           switchWorkspace();
@@ -78,11 +83,9 @@ export function createAppServices({ apiUrl, adapters }) {
 
     async signOut() {
       const { session, clearSession } = sessionStore.getState();
-      await clearSession();
+      const authApi = createAuthApi(createClient({ apiUrl, getToken: () => session.token }));
       // Without a network, the server's session stays until it expires, but its token is gone.
-      await Promise.allSettled([
-        createAuthApi(createClient({ apiUrl, getToken: () => session.token })).signOut(),
-      ]);
+      await Promise.all([clearSession(), Promise.allSettled([authApi.signOut()])]);
     },
   };
 }

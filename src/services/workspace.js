@@ -8,6 +8,7 @@ import { createQueue } from '../sync/queue';
 import { sendAction } from '../sync/sendAction';
 import { createAttachments } from './attachments';
 import { createAuthenticatedApi } from './authenticatedApi';
+import { clearCaches } from './clearCaches';
 
 /**
  * Creates everything that belongs to one signed-in installer. It holds only that installer's token
@@ -69,10 +70,8 @@ export function createWorkspace(services, session) {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       await Promise.all([
         readCache.clear(),
-        createOwnValue('liveSignals').remove(),
+        clearCaches(adapters),
         isQueueRestored && attachments.deleteUnusedFiles(listFilesInUse()),
-        adapters.files.clearDownloads(),
-        adapters.reminders.clearAll(),
       ]);
     },
   };

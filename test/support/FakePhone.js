@@ -39,6 +39,7 @@ export class FakePhone {
       async (...args) =>
         launchNumber === this.#launchCount ? operation(...args) : new Promise(() => {});
     const createStorage = (items) => ({
+      getAllKeys: whileAlive(() => [...items.keys()]),
       getItem: whileAlive((key) => items.get(key) ?? null),
       removeItem: whileAlive((key) => items.delete(key)),
       setItem: whileAlive((key, value) => {
