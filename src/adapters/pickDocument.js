@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { AppError } from '../utils/errors';
 import { DOCUMENT_MIMES } from './mime';
 import { readFileInfo } from './readFileInfo';
 
@@ -18,7 +19,12 @@ export async function pickDocument() {
   if (result.canceled) return null;
 
   const { uri } = result.assets[0];
-  return readFileInfo(copyToCacheDirectory ? uri : await copyToCache(uri));
+  try {
+    return readFileInfo(copyToCacheDirectory ? uri : await copyToCache(uri));
+  } catch {
+    // A cloud drive lists files that it can't deliver without a network.
+    throw new AppError('file_unreadable');
+  }
 }
 
 async function copyToCache(contentUri) {

@@ -28,6 +28,12 @@ test('returns null when the user cancels', async () => {
   expect(await pickDocument()).toBeNull();
 });
 
+test("rejects with file_unreadable when the selected file can't be opened", async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'content://drive/1' }] });
+
+  await expect(pickDocument()).rejects.toMatchObject({ code: 'file_unreadable' });
+});
+
 test('returns a copy in the cache directory', async () => {
   mockSelection(PDF_CONTENT);
 
