@@ -29,8 +29,8 @@ async function passCheck(app, options) {
 }
 
 test('a whole install runs from sign-in to a passed check', async ({ app }) => {
-  const { serial, ...device } = buildDevice();
-  const dealer = await createDealer({ devices: [{ serial, ...device }] });
+  const serial = generateSerial();
+  const dealer = await createDealer({ devices: [buildDevice({ serial })] });
   await app.signIn(dealer.installer);
 
   await app.tapControls('Add Vehicle', 'New customer');

@@ -147,10 +147,7 @@ test('five 503s show "Sync failed"', async ({ app, page }) => {
   await app.createCustomer();
   await app.tapControls('Go back', 'Go back', '1 to sync');
 
-  await expect(async () => {
-    await page.clock.fastForward(20_000);
-    await expect(app.getText('Sync failed')).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await app.exhaustSyncAttempts();
 
   await expect(app.getText('Hilltop Dairy · tried 5 times')).toBeVisible();
 });

@@ -20,7 +20,7 @@ test('sign-in', async ({ app, capture }) => {
 });
 
 test('a whole install', async ({ app, capture }) => {
-  const { admin, devices } = await createWorkingDealer();
+  const { admin, devices, findSerial } = await createWorkingDealer();
   const { serial } = devices[0];
   await app.signIn(admin);
   await capture('home', '5 renewals due');
@@ -28,6 +28,8 @@ test('a whole install', async ({ app, capture }) => {
   await capture('add-vehicle-1', 'Metro Cabs');
   await app.tapControls('Lakeside Logistics');
   await capture('add-vehicle-2', 'Label hard to reach?');
+  await app.scanCode(findSerial('KA05MN7781'));
+  await capture('add-vehicle-2-refused', 'This device is fitted to KA05MN7781');
   await app.scanCode(serial);
   await app.tapControls('Next: documents');
   await capture('add-vehicle-3-invalid', 'Enter the make');

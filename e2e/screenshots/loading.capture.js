@@ -1,4 +1,10 @@
-const { buildCustomer, buildDevice, buildVehicle, createDealer } = require('../support/backend');
+const {
+  buildCustomer,
+  buildDevice,
+  buildVehicle,
+  createDealer,
+  generateSerial,
+} = require('../support/backend');
 const { test } = require('./support');
 
 const ERROR_TEXT = "Couldn't load this";
@@ -46,6 +52,22 @@ const SCREENS = [
   },
 ];
 
+// Each edit duplicates another record's unique field, so the server refuses it.
+const REFUSED_EDITS = [
+  {
+    name: 'edit-customer',
+    taps: ['Accounts', 'Lakeside Logistics'],
+    noun: 'customer',
+    fields: { 'E-mail': 'fleet@metrocabs.example' },
+  },
+  {
+    name: 'edit-vehicle',
+    taps: VEHICLE_TAPS,
+    noun: 'vehicle',
+    fields: { Registration: 'KA03HT9052' },
+  },
+];
+
 function createSmallDealer() {
   const devices = [buildDevice(), buildDevice({ isPaused: true })];
   const documents = [{ kind: 'insurance', expiresInDays: 18 }];
@@ -53,7 +75,11 @@ function createSmallDealer() {
     buildVehicle({ deviceSerial: devices[0].serial, isChecked: true, documents }),
     buildVehicle({ registration: 'KA03HT9052', deviceSerial: devices[1].serial }),
   ];
-  return createDealer({ devices, customers: [buildCustomer({ vehicles })] });
+  const customers = [
+    buildCustomer({ vehicles }),
+    buildCustomer({ name: 'Metro Cabs', email: 'fleet@metrocabs.example' }),
+  ];
+  return createDealer({ devices, customers });
 }
 
 /** Captures the screen that `openScreen` opens: waiting for the server, after a 503, and offline. */
@@ -96,6 +122,46 @@ for (const { taps, search, ...screen } of SCREENS) {
     });
   });
 }
+
+// An edit form lacks its record only when Pending sync opens it after the cache has dropped that record.
+for (const { name, taps, noun, fields } of REFUSED_EDITS) {
+  test(`${name} without data`, async ({ app, capture, page }) => {
+    await app.failRequests('/*limit=200*');
+    await app.signIn((await createSmallDealer()).admin);
+    await app.tapControls(...taps, `Edit ${noun}`);
+    await app.fillFields(fields);
+    await app.setOffline(true);
+    await app.tapControls(`Save ${noun}`);
+    await app.getText('Waiting to sync').waitFor();
+    await app.setOffline(false);
+    await app.getText('Sync failed').waitFor();
+    await page.addInitScript(() =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith('readCache'))
+        .forEach((key) => localStorage.removeItem(key)),
+    );
+    await page.reload();
+    await app.tapControls('1 to sync');
+
+    await captureUnloadedStates({ app, capture }, { name }, () => app.tapControls(`Edit ${noun}`));
+  });
+}
+
+test('fit-device without data', async ({ app, capture }) => {
+  await app.signIn((await createSmallDealer()).admin);
+  await app.setOffline(true);
+  await app.tapControls('Add Vehicle', 'Metro Cabs');
+  await app.scanCode(generateSerial());
+  await app.fillVehicle('KA09ZZ4410');
+  await app.tapControls('Next: documents', 'Save');
+  await app.getControl('Needs connection').waitFor();
+  await app.setOffline(false);
+  await app.getControl(/^Fit device$/).waitFor();
+
+  await captureUnloadedStates({ app, capture }, { name: 'fit-device' }, () =>
+    app.tapControls('Fit device'),
+  );
+});
 
 test('signals without data', async ({ app, capture, page }) => {
   await page.routeWebSocket('**/telemetry/*', () => {});

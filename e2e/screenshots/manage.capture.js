@@ -37,7 +37,11 @@ test('customers and vehicles', async ({ app, capture }) => {
   await capture('edit-vehicle', 'Save vehicle');
   await app.tapControls('Scan the VIN');
   await capture('scan-vin', 'Scan VIN');
-  await app.tapControls('Go back', 'Go back', 'More actions');
+  await app.tapControls('Go back');
+  await app.fillFields({ Registration: 'KA03HT9052' });
+  await app.tapControls('Save vehicle');
+  await capture('edit-vehicle-duplicate', 'A vehicle with this registration already exists');
+  await app.tapControls('Go back', 'Discard', 'More actions');
   await capture('vehicle-menu', 'Replace device');
   await app.tapControls('Transfer to another customer');
   await capture('transfer-vehicle', 'Metro Cabs');
@@ -60,6 +64,8 @@ test('devices and mappings', async ({ app, capture }) => {
   await capture('change-vehicle', 'Confirm move');
   await app.tapControls('Send for service');
   await capture('change-vehicle-service', 'Confirm service');
+  await app.tapControls('Confirm service');
+  await capture('change-vehicle-invalid', 'Say what is wrong with the device');
   await app.tapControls('Go back', 'More actions', 'History', 'KA05MN7781');
   await capture('installation', 'Passed, with certificate');
   await app.tapControls(
@@ -80,7 +86,7 @@ test('devices and mappings', async ({ app, capture }) => {
   await capture('fit-device', 'Confirm fitting');
   await app.failRequests('/mappings{,/*}');
   await app.tapControls('Confirm fitting');
-  await capture('fit-device-error', 'Check what happened');
+  await capture('fit-device-unconfirmed', 'Check what happened');
 
   await app.page.reload();
   await app.tapControls('Change Vehicle');

@@ -28,6 +28,17 @@ test('offline work', async ({ app, capture }) => {
   await capture('add-vehicle-resume', 'Continue');
 });
 
+test('a server that keeps failing', async ({ app, capture, page }) => {
+  await page.clock.install();
+  await app.signIn((await createWorkingDealer()).admin);
+  await app.failRequests('/customers');
+  await app.tapControls('Accounts');
+  await app.createCustomer();
+  await app.tapControls('Go back', 'Go back', '1 to sync');
+  await app.exhaustSyncAttempts();
+  await capture('pending-sync-exhausted', 'Sync failed');
+});
+
 test('a serial that was scanned offline', async ({ app, capture }) => {
   await app.signIn((await createWorkingDealer()).admin);
   await app.setOffline(true);
@@ -66,6 +77,12 @@ test('offline with saved data', async ({ app, captureStates }) => {
         taps: [...vehicleTaps, /Fitted since/, 'Passed'],
         readyText: 'Install check passed',
       },
+      { name: 'document', taps: [...vehicleTaps, 'Insurance'], readyText: 'Change date' },
+      { name: 'installation', taps: [...vehicleTaps, /Fitted since/], readyText: /^Passed/ },
+      { name: 'search', taps: ['Search'], search: 'KA4', readyText: 'KA41B6630' },
+      { name: 'renewals', taps: ['5 renewals due'], readyText: 'Expired' },
+      { name: 'activity', taps: ['User menu', 'Activity Log'], readyText: 'Today' },
+      { name: 'team', taps: ['User menu', 'Team'], readyText: 'Field Installer' },
       { name: 'add-stock', taps: ['User menu', 'Add stock'], readyText: 'Scan the IMEI code' },
       { name: 'add-installer', taps: ['User menu', 'Team', 'Add installer'], readyText: 'Role' },
       {

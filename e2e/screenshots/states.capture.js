@@ -138,13 +138,14 @@ test('a failed invitation and an ended session', async ({ app, capture }) => {
   await capture('sign-in-expired', 'Your session has ended');
 });
 
-test('very long text', async ({ app, captureStates }) => {
+test('very long text', async ({ app, capture, captureStates }) => {
   const name =
     'Sri Venkateshwara Interstate Cold Chain Transport and Warehousing Co-operative Society Limited';
   const device = buildDevice({
     serial: `${generateSerial()}WWWWW`,
     model: 'FMC650 Professional Dual-SIM LTE Cat 1 with CAN adapter',
   });
+  const spare = { ...device, serial: `${generateSerial()}WWWWW` };
   const vehicle = buildVehicle({
     registration: 'WWWW88888888',
     make: 'Daimler India BharatBenz',
@@ -157,7 +158,7 @@ test('very long text', async ({ app, captureStates }) => {
   const email = 'accounts.payable.southern.region@srivenkateshwaracoldchain.example';
   const { admin, domain, sendRequest } = await createDealer({
     name,
-    devices: [device],
+    devices: [device, spare],
     customers: [buildCustomer({ name, company: name, email, vehicles: [vehicle] })],
   });
   await sendRequest('POST', '/installers', {
@@ -201,7 +202,32 @@ test('very long text', async ({ app, captureStates }) => {
     { name: 'document', taps: [...vehicleTaps, 'Other document'], readyText: 'Change date' },
     { name: 'installation', taps: [...vehicleTaps, /Fitted since/], readyText: /^Passed/ },
     { name: 'check', taps: [...vehicleTaps, /Fitted since/, 'Passed'], readyText: 'Done' },
+    { name: 'bench-test', taps: ['Devices', spare.serial, 'Bench test'], readyText: 'Done' },
+    {
+      name: 'vehicle-picker',
+      taps: ['Devices', spare.serial, 'Fit to a vehicle', 'Pick a vehicle'],
+      readyText: 'Fitted',
+    },
+    {
+      name: 'move',
+      taps: ['Devices', spare.serial, 'Fit to a vehicle', 'Pick a vehicle', vehicle.registration],
+      readyText: 'Confirm fitting',
+    },
   ]);
+
+  await app.tapControls(...vehicleTaps, 'More actions', 'Replace device');
+  await app.scanCode(spare.serial);
+  await capture('replace-device-long', 'Goes for service');
+  await app.page.reload();
+  await app.tapControls('Add Vehicle', 'Sri');
+  await app.scanCode(spare.serial);
+  await capture('add-vehicle-3-long', 'Connected');
+  await app.page.reload();
+  await app.tapControls('Accounts');
+  await app.setOffline(true);
+  await app.createCustomer({ name });
+  await app.tapControls('Go back', 'Go back', '1 to sync');
+  await capture('pending-sync-long', 'Waiting');
 });
 
 test('problems on the phone', async ({ app, capture, page }) => {

@@ -134,6 +134,14 @@ class AppDriver {
     });
   }
 
+  /** Skips the backoff until Pending sync shows a failure. It needs `page.clock.install()`. */
+  async exhaustSyncAttempts() {
+    await expect(async () => {
+      await this.page.clock.fastForward(20_000);
+      await expect(this.getText('Sync failed')).toBeVisible({ timeout: 500 });
+    }).toPass();
+  }
+
   /** Goes from a list of customers to the new customer's details. */
   async createCustomer(fields) {
     await this.tapControls('New customer');
