@@ -3,9 +3,10 @@ import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-// dayjs parses and formats in local time, whereas `new Date('YYYY-MM-DD')` parses as UTC.
+import { getLocalDate } from '../utils/time';
+
+// dayjs parses in local time, whereas `new Date('YYYY-MM-DD')` parses as UTC.
 const parseDate = (value) => (value ? dayjs(value).toDate() : new Date());
-const formatDate = (date) => dayjs(date).format('YYYY-MM-DD');
 
 /**
  * The platform's calendar, open while it is mounted. Dates are "YYYY-MM-DD" strings.
@@ -24,7 +25,7 @@ export function DatePicker(props) {
 
 // The library's Android component resets the selection whenever a callback prop changes.
 function CalendarDialog({ value, range: { min, max }, onConfirm, onDismiss }) {
-  const handleConfirm = useEffectEvent((date) => onConfirm(formatDate(date)));
+  const handleConfirm = useEffectEvent((date) => onConfirm(getLocalDate(date)));
   const handleDismiss = useEffectEvent(() => onDismiss());
   const [initialDate] = useState(() => parseDate(value));
 
@@ -50,7 +51,7 @@ function CalendarSheet({ value, range, onConfirm, renderSheet, accentColor }) {
   const [selectedDate, setSelectedDate] = useState(() => parseDate(value));
 
   return renderSheet({
-    onDone: () => onConfirm(formatDate(selectedDate)),
+    onDone: () => onConfirm(getLocalDate(selectedDate)),
     children: (
       <DateTimePicker
         mode="date"

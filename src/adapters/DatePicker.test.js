@@ -73,7 +73,7 @@ describe('on iOS', () => {
     </View>
   );
 
-  function renderPicker() {
+  function renderCalendarSheet() {
     const onConfirm = jest.fn();
     render(
       <DatePicker
@@ -94,13 +94,13 @@ describe('on iOS', () => {
   });
 
   test('limits the selection to the range', () => {
-    renderPicker();
+    renderCalendarSheet();
 
     expect(screen.UNSAFE_getByType(DateTimePicker).props).toMatchObject(EXPECTED_LIMITS);
   });
 
   test('confirms only the last selection, on Done', () => {
-    const onConfirm = renderPicker();
+    const onConfirm = renderCalendarSheet();
     selectDate(new Date(2027, 3, 1));
     selectDate(new Date(2027, 3, 2));
     fireEvent.press(screen.getByText('Done'));
@@ -109,7 +109,7 @@ describe('on iOS', () => {
   });
 
   test('confirms the initial value when nothing is selected', () => {
-    const onConfirm = renderPicker();
+    const onConfirm = renderCalendarSheet();
     fireEvent.press(screen.getByText('Done'));
 
     expect(onConfirm).toHaveBeenCalledWith('2027-03-31');
