@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { formatCount, formatMobile } from '../utils/text';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -15,12 +13,13 @@ export function CustomerListItem({ customer, onPress }) {
         icon={getCustomerIcon(customer)}
         title={customer.name}
         subtitle={
-          <Inline spread style={styles.details}>
-            <AppText variant="caption">
-              {`${formatMobile(customer.mobile)}\n${formatCount(customer.vehicleCount, 'vehicle')}`}
-            </AppText>
-            <CustomerBadge customer={customer} />
-          </Inline>
+          <>
+            <AppText variant="caption">{formatMobile(customer.mobile)}</AppText>
+            <Inline spread>
+              <AppText variant="caption">{formatCount(customer.vehicleCount, 'vehicle')}</AppText>
+              <CustomerBadge customer={customer} />
+            </Inline>
+          </>
         }
         trailing={null}
         onPress={onPress}
@@ -28,5 +27,3 @@ export function CustomerListItem({ customer, onPress }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ details: { alignItems: 'flex-end', columnGap: 0 } });

@@ -14,6 +14,7 @@ import {
   Mail,
   Package,
   Radio,
+  Unlink,
   UserX,
   WifiOff,
   Wrench,
@@ -82,7 +83,7 @@ export function VehicleBadge({ vehicle }) {
   return vehicle.fittedDevice ? (
     <Badge tone="success" icon={Cpu} label="Fitted" />
   ) : (
-    <Badge label="No device" />
+    <Badge icon={Unlink} label="No device" />
   );
 }
 
