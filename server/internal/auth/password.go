@@ -42,7 +42,7 @@ func (s *Service) SignIn(ctx context.Context, credentials api.PasswordCredential
 func (s *Service) ChangePassword(
 	ctx context.Context, actor identity.Actor, change api.PasswordChange, client netip.Addr,
 ) (api.Session, error) {
-	session, err := s.getSession(ctx, s.DB.SystemQueries(), actor.SessionID)
+	session, err := LoadSession(ctx, s.DB.SystemQueries(), actor.SessionID, s.Now())
 	if err == nil && s.requiresCurrentPassword(session) {
 		installer := session.Installer
 		err = s.verifyPassword(ctx, installer.Email, client, installer.PasswordHash, lo.FromPtr(change.CurrentPassword))
@@ -63,7 +63,7 @@ func (s *Service) ChangePassword(
 		if _, err := tx.LockInstaller(ctx, actor.InstallerID); err != nil {
 			return api.Session{}, err
 		}
-		if _, err := s.getSession(ctx, tx.Queries, actor.SessionID); err != nil {
+		if _, err := LoadSession(ctx, tx.Queries, actor.SessionID, s.Now()); err != nil {
 			return api.Session{}, err
 		}
 		if err := StorePasswordHash(ctx, tx, actor.InstallerID, hash); err != nil {

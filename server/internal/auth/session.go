@@ -22,7 +22,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (identity.Acto
 	if err != nil {
 		return identity.Actor{}, err
 	}
-	session, err := s.getSession(ctx, s.DB.SystemQueries(), sessionID)
+	session, err := LoadSession(ctx, s.DB.SystemQueries(), sessionID, s.Now())
 	if err != nil {
 		return identity.Actor{}, err
 	}
@@ -45,6 +45,15 @@ func (s *Service) SignOut(ctx context.Context, actor identity.Actor) error {
 		}
 		return tx.PublishTopic(ctx, pubsub.InstallerTopic(actor.InstallerID))
 	})
+}
+
+// LoadSession returns an installer's session, or an unauthenticated error if it has ended by now.
+func LoadSession(ctx context.Context, queries *dbgen.Queries, sessionID uuid.UUID, now time.Time) (dbgen.GetInstallerSessionRow, error) {
+	session, err := queries.GetInstallerSession(ctx, dbgen.GetInstallerSessionParams{ID: sessionID, Now: now})
+	if database.IsNotFound(err) {
+		return session, errUnauthenticated
+	}
+	return session, err
 }
 
 // EndSessions ends all of an installer's sessions, open streams included, and their unused code.
@@ -87,18 +96,8 @@ func (s *Service) startSession(
 	}, err
 }
 
-func (s *Service) getSession(
-	ctx context.Context, queries *dbgen.Queries, sessionID uuid.UUID,
-) (dbgen.GetInstallerSessionRow, error) {
-	session, err := queries.GetInstallerSession(ctx, dbgen.GetInstallerSessionParams{ID: sessionID, Now: s.Now()})
-	if database.IsNotFound(err) {
-		return session, errUnauthenticated
-	}
-	return session, err
-}
-
 func (s *Service) loadProfile(ctx context.Context, tx *database.Tx, sessionID uuid.UUID) (api.Profile, error) {
-	session, err := s.getSession(ctx, tx.Queries, sessionID)
+	session, err := LoadSession(ctx, tx.Queries, sessionID, s.Now())
 	if err != nil {
 		return api.Profile{}, err
 	}

@@ -8,9 +8,7 @@ import (
 	"github.com/samber/lo"
 
 	"trackwright/internal/api"
-	"trackwright/internal/apperror"
-	"trackwright/internal/database"
-	"trackwright/internal/database/dbgen"
+	"trackwright/internal/auth"
 	"trackwright/internal/identity"
 	"trackwright/internal/pubsub"
 )
@@ -67,9 +65,6 @@ func (s *Service) openFeed(ctx context.Context, actor identity.Actor, watched ap
 }
 
 func (s *Service) checkSession(ctx context.Context, actor identity.Actor) error {
-	_, err := s.DB.SystemQueries().GetInstallerSession(ctx, dbgen.GetInstallerSessionParams{ID: actor.SessionID, Now: s.Now()})
-	if database.IsNotFound(err) {
-		return apperror.New(api.ErrorCodeUnauthenticated, "the session has ended")
-	}
+	_, err := auth.LoadSession(ctx, s.DB.SystemQueries(), actor.SessionID, s.Now())
 	return err
 }
