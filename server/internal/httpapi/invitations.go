@@ -10,6 +10,7 @@ import (
 	"trackwright/internal/api"
 	"trackwright/internal/apperror"
 	"trackwright/internal/customer"
+	"trackwright/internal/secret"
 )
 
 //go:embed templates/invitation.html
@@ -27,7 +28,7 @@ var statusByLinkState = map[customer.LinkState]int{
 
 type invitationPage struct {
 	customer.Invitation
-	IsPasswordRefused bool
+	IsPasswordRefused, IsPasswordTooLong bool
 }
 
 func (s *Server) showInvitation(w http.ResponseWriter, r *http.Request) error {
@@ -39,9 +40,12 @@ func (s *Server) showInvitation(w http.ResponseWriter, r *http.Request) error {
 }
 
 func (s *Server) acceptInvitation(w http.ResponseWriter, r *http.Request) error {
-	invitation, err := s.Customers.AcceptInvitation(r.Context(), chi.URLParam(r, "token"), r.PostFormValue("password"))
+	password := r.PostFormValue("password")
+	invitation, err := s.Customers.AcceptInvitation(r.Context(), chi.URLParam(r, "token"), password)
 	if apperror.HasCode(err, api.ErrorCodeInvalidRequest) {
-		return writeInvitationPage(w, http.StatusBadRequest, invitationPage{Invitation: invitation, IsPasswordRefused: true})
+		return writeInvitationPage(w, http.StatusBadRequest, invitationPage{
+			Invitation: invitation, IsPasswordRefused: true, IsPasswordTooLong: len(password) > secret.MaxPasswordBytes,
+		})
 	}
 	if err != nil {
 		return err

@@ -20,9 +20,10 @@ import (
 const (
 	// ProductionCost is the bcrypt cost outside tests.
 	ProductionCost = 11
+	// MaxPasswordBytes is bcrypt's limit.
+	MaxPasswordBytes = 72
 
 	minPasswordLength = 8
-	maxPasswordBytes  = 72 // bcrypt's limit
 	hashQueueTimeout  = 5 * time.Second
 )
 
@@ -54,8 +55,8 @@ func NewPasswordHasher(cost int) *PasswordHasher {
 func (h *PasswordHasher) Hash(ctx context.Context, fieldName, password string) (string, error) {
 	var parser field.Parser
 	parser.RequireValidText(fieldName, password)
-	parser.Require(utf8.RuneCountInString(password) >= minPasswordLength && len(password) <= maxPasswordBytes,
-		fieldName, "must have at least %d characters and at most %d bytes", minPasswordLength, maxPasswordBytes)
+	parser.Require(utf8.RuneCountInString(password) >= minPasswordLength && len(password) <= MaxPasswordBytes,
+		fieldName, "must have at least %d characters and at most %d bytes", minPasswordLength, MaxPasswordBytes)
 	if parser.Err() != nil {
 		return "", parser.Err()
 	}
@@ -76,7 +77,7 @@ func (h *PasswordHasher) Verify(ctx context.Context, hash *string, password stri
 	defer h.limiter.Release()
 	storedHash := h.getDummyHash()
 	// bcrypt ignores bytes past its limit, so a longer password would match its own prefix.
-	if hash != nil && len(password) <= maxPasswordBytes {
+	if hash != nil && len(password) <= MaxPasswordBytes {
 		storedHash = []byte(*hash)
 	}
 	return bcrypt.CompareHashAndPassword(storedHash, []byte(password)) == nil, nil

@@ -63,6 +63,32 @@ func TestRefusedPasswordLeavesTheLinkOpen(t *testing.T) {
 	f.submitPassword(path, customerPassword).RequireSuccess()
 }
 
+func TestPasswordOver72BytesIsRefusedAsTooLong(t *testing.T) {
+	f := newFixture(t)
+	path := f.getInvitationPath(f.CreateCustomer().Email)
+
+	for _, password := range []string{strings.Repeat("a", 73), strings.Repeat("क", 25)} {
+		requirePage(t, f.submitPassword(path, password), http.StatusBadRequest, "That password is too long.")
+	}
+}
+
+func TestPasswordOf72BytesIsAccepted(t *testing.T) {
+	f := newFixture(t)
+	email, password := f.CreateCustomer().Email, strings.Repeat("क", 24)
+
+	f.submitPassword(f.getInvitationPath(email), password).RequireSuccess()
+
+	f.signInCustomer(email, password).RequireSuccess()
+}
+
+func TestShortPasswordIsRefusedWithTheMinimumLength(t *testing.T) {
+	f := newFixture(t)
+
+	response := f.submitPassword(f.getInvitationPath(f.CreateCustomer().Email), "1234567")
+
+	requirePage(t, response, http.StatusBadRequest, "Use at least 8 characters.")
+}
+
 func TestUsedLinkCannotSetAnotherPassword(t *testing.T) {
 	f := newFixture(t)
 	created := f.CreateCustomer()

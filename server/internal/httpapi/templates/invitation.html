@@ -36,8 +36,10 @@
       <input id="email" type="email" value="{{.Email}}" autocomplete="username" readonly>
       <label for="password">Password</label>
       <input id="password" name="password" type="password" minlength="8" autocomplete="new-password" aria-describedby="hint" required autofocus>
-      {{if .IsPasswordRefused}}
-      <p id="hint" class="hint error" role="alert">That password is too short or too long. Use 8 to 72 characters.</p>
+      {{if .IsPasswordTooLong}}
+      <p id="hint" class="hint error" role="alert">That password is too long. Choose a shorter one.</p>
+      {{else if .IsPasswordRefused}}
+      <p id="hint" class="hint error" role="alert">That password can't be used. Use at least 8 characters.</p>
       {{else}}
       <p id="hint" class="hint">At least 8 characters</p>
       {{end}}
