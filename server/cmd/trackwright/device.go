@@ -8,6 +8,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"trackwright/internal/database"
+	"trackwright/internal/ingest"
 	"trackwright/internal/stock"
 	"trackwright/internal/stockfile"
 )
@@ -54,9 +55,25 @@ func importFile(command *cobra.Command, db *database.DB, dealerID uuid.UUID, isD
 	if err != nil {
 		return stock.ImportCounts{}, err
 	}
+	warnAboutNonTraccarInputs(command, rows)
 	service := stock.Service{DB: db}
 	return service.Import(command.Context(), dealerID, rows, stock.ImportOptions{
 		DryRun:     isDryRun,
 		OnProgress: func(rowCount int) { command.PrintErrf("%d of %d rows\n", rowCount, len(rows)) },
 	})
+}
+
+// warnAboutNonTraccarInputs prints each such required signal once. It is not an error, because
+// /ingest/snapshots takes inputs of any name.
+func warnAboutNonTraccarInputs(command *cobra.Command, rows []stockfile.Row) {
+	isPrinted := map[string]bool{}
+	for _, row := range rows {
+		for _, name := range row.RequiredSignals {
+			if !ingest.IsTraccarInput(name) && !isPrinted[name] {
+				isPrinted[name] = true
+				command.PrintErrf("Warning: row %d: required signal %q never comes from Traccar. "+
+					"The install check passes only if another tracking cloud sends an input of that name.\n", row.Number, name)
+			}
+		}
+	}
 }

@@ -11,6 +11,9 @@ import (
 	"trackwright/internal/telemetry"
 )
 
+// sosInput is the input that combines Traccar's emergency, panic and alarm attributes.
+const sosInput = "sos"
+
 // gpsEpoch is Traccar's fixTime for a device that never had a fix.
 var gpsEpoch = time.Date(1980, time.January, 6, 0, 0, 0, 0, time.UTC)
 
@@ -94,7 +97,7 @@ func convertPosition(position traccarPosition, now time.Time) (report telemetry.
 	report.MainVoltage = reader.readMainVoltage(position.protocol, &attributes)
 	report.GSMSignal = reader.readGSMSignal(&position, &attributes)
 	if isPressed := reader.readSOS(&attributes); isPressed != nil {
-		report.Inputs = append(report.Inputs, telemetry.NewBinaryInput("sos", *isPressed))
+		report.Inputs = append(report.Inputs, telemetry.NewBinaryInput(sosInput, *isPressed))
 	}
 
 	// A login, keepalive or heartbeat has only a copy of the last position, and the server's time.
@@ -150,8 +153,8 @@ func (r *valueReader) readAttributes(object gjson.Result, report *telemetry.Repo
 }
 
 func (r *valueReader) appendTraccarInput(inputs []telemetry.Input, name string, value gjson.Result) []telemetry.Input {
-	isDigital := name == "charge" || isNumbered(name, "in")
-	if (!isDigital && name != "input" && !isNumbered(name, "adc")) || len(inputs) >= maxInputCount {
+	isDigital := isDigitalAttribute(name)
+	if (!isDigital && !isNumericAttribute(name)) || len(inputs) >= maxInputCount {
 		return inputs
 	}
 	if isOn := parseBool(value); isDigital && isOn != nil {
@@ -159,6 +162,14 @@ func (r *valueReader) appendTraccarInput(inputs []telemetry.Input, name string, 
 	}
 	return r.appendInput(inputs, name, value)
 }
+
+// IsTraccarInput reports whether ParseTraccar can return an input of that name.
+func IsTraccarInput(name string) bool {
+	return name == sosInput || isDigitalAttribute(name) || isNumericAttribute(name)
+}
+
+func isDigitalAttribute(name string) bool { return name == "charge" || isNumbered(name, "in") }
+func isNumericAttribute(name string) bool { return name == "input" || isNumbered(name, "adc") }
 
 // isNumbered reports whether name is prefix and one or two digits, such as in1.
 func isNumbered(name, prefix string) bool {

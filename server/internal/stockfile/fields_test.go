@@ -48,6 +48,22 @@ func TestReadSplitsRequiredSignals(t *testing.T) {
 	}
 }
 
+func TestReadAcceptsAnInputNameOfAnotherTrackingCloud(t *testing.T) {
+	row := readSingleRow(t, fullHeader+"356307042417529,FMB920,,door fuel_level")
+
+	assert.Equal(t, []string{"door", "fuel_level"}, row.RequiredSignals)
+}
+
+func TestReadDoesNotTakeAnAnswerOrAConjunctionForAnInputName(t *testing.T) {
+	for _, cell := range []string{"Yes", "No", "FALSE", "Not required", "in1 and sos", "sos only"} {
+		t.Run(cell, func(t *testing.T) {
+			_, err := readCSV(fullHeader + "356307042417529,FMB920,," + cell)
+
+			assertRowError(t, err, 2, "must be an input name")
+		})
+	}
+}
+
 func TestReadAcceptsUnsupportedSignalNamesAndLabels(t *testing.T) {
 	expected := []api.UnsupportedSignal{"satellites", "mainVoltage", "gsmSignal"}
 	for _, cell := range []string{"satellites mainVoltage gsmSignal", "Satellites; Main power; GSM signal"} {

@@ -22,6 +22,12 @@ var (
 		"connection", "gps", "satellites", "ignition", "mainpower", "mainvoltage", "gsm", "gsmsignal",
 	}
 
+	// stopWords match inputNamePattern, but come from a cell that was filled in as an answer or a sentence.
+	stopWords = []string{
+		"yes", "no", "true", "false", "all", "any", "na", "nil", "none", "null",
+		"required", "optional", "mandatory", "and", "or", "not", "only", "with", "the",
+	}
+
 	unsupportedSignalsByName = map[string]api.UnsupportedSignal{
 		"satellites":  api.UnsupportedSignalSatellites,
 		"sats":        api.UnsupportedSignalSatellites,
@@ -38,7 +44,7 @@ var (
 func parseRequiredSignals(cell string) ([]string, error) {
 	names := []string{}
 	for _, name := range splitSignalNames(cell) {
-		if !inputNamePattern.MatchString(name) {
+		if !inputNamePattern.MatchString(name) || slices.Contains(stopWords, name) {
 			return nil, fmt.Errorf("required signal %.40q must be an input name such as in1 or sos", name)
 		}
 		if slices.Contains(builtInSignalNames, normalizeName(name)) {

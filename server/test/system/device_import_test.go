@@ -1,6 +1,8 @@
 package system_test
 
 import (
+	"regexp"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -60,4 +62,20 @@ func TestDeviceImportRefusesAnotherDealersSerial(t *testing.T) {
 	_, err := d.tryCommand("device", "import", "--dealer", d.createDealer(), path)
 
 	assert.ErrorContains(t, err, "row 2: serial 009990000000025 belongs to another dealer")
+}
+
+func TestDeviceImportWarnsOnceAboutEachRequiredSignalThatTraccarNeverSends(t *testing.T) {
+	t.Parallel()
+	d := createDeployment(t)
+	var stderr strings.Builder
+	d.program.Stderr = &stderr
+	path := writeFile(t, "stock.csv", "serial,model,required signals\n"+
+		"009990000000025,FMB920,in1 adc2 sos charge input\n"+
+		"009990000000033,GT06N,panic\n"+
+		"009990000000041,GT06N,panic door\n")
+
+	d.runCommand("device", "import", "--dealer", d.createDealer(), path)
+
+	warnings := regexp.MustCompile(`Warning: .*"`).FindAllString(stderr.String(), -1)
+	assert.Equal(t, []string{`Warning: row 3: required signal "panic"`, `Warning: row 4: required signal "door"`}, warnings)
 }

@@ -2,9 +2,11 @@
 package serverprocess
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"fmt"
+	"io"
 	"maps"
 	"net/url"
 	"os"
@@ -22,6 +24,8 @@ type Program struct {
 	BinaryPath       string
 	WorkingDirectory string
 	Settings         Settings
+	// Stderr, if set, gets a copy of what RunCommand's commands write to standard error.
+	Stderr io.Writer
 }
 
 // Build compiles cmd/trackwright into outputDirectory, and returns the binary's path. The current
@@ -60,7 +64,7 @@ func (p Program) WithSettings(overrides Settings) Program {
 func (p Program) RunCommand(ctx context.Context, input string, args ...string) (string, error) {
 	var stderr strings.Builder
 	command := p.newCommand(ctx, args...)
-	command.Stdin, command.Stderr = strings.NewReader(input), &stderr
+	command.Stdin, command.Stderr = strings.NewReader(input), io.MultiWriter(&stderr, cmp.Or(p.Stderr, io.Discard))
 	stdout, err := command.Output()
 	if err != nil {
 		return string(stdout), fmt.Errorf("%w: %s", err, stderr.String())
