@@ -133,6 +133,13 @@ func TestLargeImportReportsItsProgress(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, []int{10_000, largeRowCount}, rowCounts)
+}
+
+func TestLargeImportStoresEveryRow(t *testing.T) {
+	f := newFixture(t)
+
+	f.requireImported(buildRows(largeRowCount)...)
+
 	assert.Equal(t, largeRowCount, f.getSummary().DeviceCounts.Unassigned)
 }
 

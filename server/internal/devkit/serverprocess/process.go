@@ -50,9 +50,6 @@ func (p Program) StartServer(ctx context.Context) (*Process, error) {
 	}
 }
 
-// GetPID returns the operating system's id of the process.
-func (p *Process) GetPID() int { return p.command.Process.Pid }
-
 // GetLog returns what the process has written to standard error so far.
 func (p *Process) GetLog() string {
 	p.logMutex.Lock()
