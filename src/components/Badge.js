@@ -9,7 +9,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon }) {
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {Icon && <Icon size={14} color={foreground} />}
-      <AppText variant="badge" color={foreground}>
+      <AppText variant="badge" color={foreground} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -18,6 +18,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon }) {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -25,4 +26,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
   },
+  label: { flexShrink: 1 },
 });

@@ -32,14 +32,16 @@ export function BarcodeViewfinder({
             </Svg>
             <View style={styles.beam} />
           </View>
-          <AppText
-            color={FIXED_COLORS.white}
-            centered
-            maxFontSizeMultiplier={1.3}
-            style={styles.instruction}
-          >
-            {instruction}
-          </AppText>
+          {instruction && (
+            <AppText
+              color={FIXED_COLORS.white}
+              centered
+              maxFontSizeMultiplier={1.3}
+              style={styles.instruction}
+            >
+              {instruction}
+            </AppText>
+          )}
           {torchButton}
         </View>
       )}
@@ -56,7 +58,13 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingBottom: 40,
   },
-  box: { flexShrink: 1, width: 270, height: 200, alignItems: 'center', justifyContent: 'center' },
+  box: {
+    flexShrink: 1,
+    height: 200,
+    aspectRatio: 270 / 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   beam: {
     position: 'absolute',
     width: '70%',

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { FIXED_COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme';
 import { useIsOnline } from '../context/services';
 import { useColors } from '../hooks/useColors';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { AppText } from './AppText';
 import { CloudOff } from './icons';
 import { Touchable } from './Touchable';
@@ -32,6 +33,8 @@ function ButtonView({
   ...props
 }) {
   const colors = useColors();
+  // With large text, the label needs the icon's width.
+  const showsIcon = !useIsCompact();
   const { color, ...surface } = {
     primary: { color: FIXED_COLORS.white, backgroundColor: FIXED_COLORS.brand },
     secondary: { color: colors.text, borderColor: colors.outline, borderWidth: 1 },
@@ -52,7 +55,7 @@ function ButtonView({
           {isBusy || loading ? (
             <ActivityIndicator aria-hidden color={color} />
           ) : (
-            Icon && <Icon size={20} color={color} />
+            Icon && showsIcon && <Icon size={20} color={color} />
           )}
           <AppText
             variant={isLink ? 'strong' : 'heading'}

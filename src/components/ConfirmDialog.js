@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/theme';
@@ -19,13 +19,13 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel = 'Can
         onDismiss={() => onAnswer(false)}
         style={[styles.dialog, { maxHeight, backgroundColor: colors.card }]}
       >
-        <ScrollView role="alertdialog" bounces={false} contentContainerStyle={styles.content}>
-          <AppText variant="title" role="heading">
-            {title}
-          </AppText>
-          <AppText secondary style={styles.message}>
-            {message}
-          </AppText>
+        <View role="alertdialog" style={styles.content}>
+          <ScrollView bounces={false} style={styles.scroll} contentContainerStyle={styles.text}>
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            <AppText secondary>{message}</AppText>
+          </ScrollView>
           <ButtonRow
             even
             secondary={
@@ -33,7 +33,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel = 'Can
             }
             primary={<Button label={confirmLabel} onPress={() => onAnswer(true)} />}
           />
-        </ScrollView>
+        </View>
       </Dialog>
     </Overlay>
   );
@@ -41,6 +41,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel = 'Can
 
 const styles = StyleSheet.create({
   dialog: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.tile },
-  content: { gap: SPACING.sm, paddingHorizontal: 20, paddingBottom: 20 },
-  message: { marginBottom: SPACING.md },
+  content: { flexShrink: 1, gap: 20, paddingHorizontal: 20, paddingBottom: 20 },
+  scroll: { flexGrow: 0 },
+  text: { gap: SPACING.sm },
 });

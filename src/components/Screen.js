@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FIXED_COLORS, SPACING } from '../constants/theme';
+import { FIXED_COLORS, MAX_BAR_FONT_SCALE, SPACING } from '../constants/theme';
 import { FooterHeightContext } from '../context/footerHeight';
 import { useIsOnline } from '../context/services';
 import { useColors } from '../hooks/useColors';
+import { MaxFontScaleContext } from './AppText';
 import { ConnectivityBanner } from './ConnectivityBanner';
 import { TitleBar } from './TitleBar';
 
@@ -38,7 +39,11 @@ export function Screen({
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <View style={{ backgroundColor: hasDarkHeader ? FIXED_COLORS.charcoal : colors.header }}>
         <TitleBar title={title} onBack={onBack ?? navigation.goBack} actions={actions} />
-        {headerContent && <View style={styles.headerContent}>{headerContent}</View>}
+        {headerContent && (
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            <View style={styles.headerContent}>{headerContent}</View>
+          </MaxFontScaleContext>
+        )}
       </View>
       {banner || (!isOnline && <ConnectivityBanner />)}
       <FooterHeightContext value={footerHeight}>

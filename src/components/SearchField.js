@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { FONTS, RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme';
+import { FONTS, MAX_BAR_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { IconButton } from './IconButton';
 import { Search, X } from './icons';
@@ -23,6 +23,7 @@ export function SearchField({ value, onChangeText, placeholder, trailing, autoFo
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={[styles.input, { color: colors.text }]}
       />
       {value ? (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FIXED_COLORS, SPACING } from '../constants/theme';
+import { FIXED_COLORS, MAX_BAR_FONT_SCALE, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ArrowLeft } from './icons';
@@ -16,7 +16,7 @@ export function TitleBar({ title, onBack, actions }) {
         variant="title"
         role="heading"
         color={FIXED_COLORS.white}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
         {title}

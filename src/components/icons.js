@@ -1,5 +1,6 @@
 // Each icon has its own import, because the package's root adds 2 MB to the bundle.
 import Archive from 'lucide-react-native/icons/archive';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -88,6 +89,7 @@ import Zap from 'lucide-react-native/icons/zap';
 
 export {
   Archive,
+  ArrowDown,
   ArrowLeft,
   ArrowLeftRight,
   ArrowRight,

@@ -6,6 +6,9 @@ export const TOUCH_TARGET = 48;
 
 export const NARROW_SCREEN_WIDTH = 360;
 
+/** The largest text scale in a header or on the scanner, neither of which scrolls. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
 export const FONTS = {
   regular: 'Inter_400Regular',
   semiBold: 'Inter_600SemiBold',

@@ -8,6 +8,7 @@ import { ScanLine, Search } from '../../components/icons';
 import { Touchable } from '../../components/Touchable';
 import {
   FIXED_COLORS,
+  MAX_BAR_FONT_SCALE,
   NARROW_SCREEN_WIDTH,
   RADIUS,
   SPACING,
@@ -82,7 +83,12 @@ export function HomeHeader() {
           style={styles.searchButton}
         >
           <Search size={20} color={colors.secondaryText} />
-          <AppText secondary numberOfLines={1} style={styles.fill}>
+          <AppText
+            secondary
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.fill}
+          >
             {searchHint}
           </AppText>
         </Touchable>

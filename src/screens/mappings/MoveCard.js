@@ -2,26 +2,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ArrowRight } from '../../components/icons';
+import { ArrowDown, ArrowRight } from '../../components/icons';
 import { Plate } from '../../components/Plate';
 import { SPACING } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { formatVehicleName } from '../../utils/text';
 
 export function MoveCard({ from, to }) {
   const colors = useColors();
+  const isCompact = useIsCompact();
+  const Arrow = isCompact ? ArrowDown : ArrowRight;
+  const endStyle = !isCompact && styles.half;
   return (
-    <Card style={styles.card}>
-      <MoveEnd label="From" vehicle={from} />
-      <ArrowRight size={24} color={colors.error} />
-      <MoveEnd label="To" vehicle={to} />
+    <Card style={[styles.card, !isCompact && styles.row]}>
+      <MoveEnd label="From" vehicle={from} style={endStyle} />
+      <Arrow size={24} color={colors.error} />
+      <MoveEnd label="To" vehicle={to} style={endStyle} />
     </Card>
   );
 }
 
-function MoveEnd({ label, vehicle }) {
+function MoveEnd({ label, vehicle, style }) {
   return (
-    <View accessible style={styles.end}>
+    <View accessible style={[styles.end, style]}>
       <AppText variant="caption">{label}</AppText>
       {vehicle ? (
         <Plate registration={vehicle.registration} />
@@ -37,10 +41,12 @@ function MoveEnd({ label, vehicle }) {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.xs,
     paddingVertical: SPACING.lg,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
   },
-  end: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row' },
+  end: { alignItems: 'center', gap: SPACING.xs },
+  half: { flex: 1 },
 });

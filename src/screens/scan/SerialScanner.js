@@ -5,15 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/AppText';
+import { AppText, MaxFontScaleContext } from '../../components/AppText';
 import { BarcodeViewfinder } from '../../components/BarcodeViewfinder';
 import { Button } from '../../components/Button';
 import { CODE_INPUT_PROPS, FormField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
 import { useAdapters } from '../../context/services';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useColors } from '../../hooks/useColors';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { extractSerialCandidates, normalizeCode } from '../../utils/serials';
 import { validateSerial } from '../../utils/validation';
 
@@ -45,6 +46,7 @@ export function SerialScanner({
   const isFocused = useIsFocused();
   const form = useForm({ defaultValues: { serial: '' } });
   const [notice, setNotice] = useState(initialNotice);
+  const hasRoomForInstruction = !useIsCompact() || !notice;
   const lastSeenTimes = useRef(new Map());
 
   const [submitCandidates, isBusy] = useAsyncHandler(async (candidates) => {
@@ -72,10 +74,10 @@ export function SerialScanner({
   }
 
   return (
-    <>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <BarcodeViewfinder
         barcodeTypes={BARCODE_TYPES}
-        instruction="Point at the label's barcode or QR code"
+        instruction={hasRoomForInstruction && "Point at the label's barcode or QR code"}
         alternative="You can also type the serial below."
         isActive={isFocused}
         onScan={handleScan}
@@ -110,7 +112,7 @@ export function SerialScanner({
           </View>
         </View>
       </KeyboardStickyView>
-    </>
+    </MaxFontScaleContext>
   );
 }
 
