@@ -104,7 +104,7 @@ test('scanning', async ({ app, capture }) => {
   await capture('device-live-never-reported', 'The tracker has never reported');
   await app.tapControls('Bench test');
   await capture('bench-test', 'Bench test failed');
-  await app.tapControls('Done', 'Go back', 'User menu', 'Add stock');
+  await app.tapControls('Back to live signals', 'Go back', 'User menu', 'Add stock');
   await capture('add-stock', 'Start scanning');
   await app.fillFields({ 'Device model': 'FMB920' });
   await app.tapControls('Start scanning');

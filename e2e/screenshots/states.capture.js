@@ -202,7 +202,11 @@ test('very long text', async ({ app, capture, captureStates }) => {
     { name: 'document', taps: [...vehicleTaps, 'Other document'], readyText: 'Change date' },
     { name: 'installation', taps: [...vehicleTaps, /Fitted since/], readyText: /^Passed/ },
     { name: 'check', taps: [...vehicleTaps, /Fitted since/, 'Passed'], readyText: 'Done' },
-    { name: 'bench-test', taps: ['Devices', spare.serial, 'Bench test'], readyText: 'Done' },
+    {
+      name: 'bench-test',
+      taps: ['Devices', spare.serial, 'Bench test'],
+      readyText: 'Bench test failed',
+    },
     {
       name: 'vehicle-picker',
       taps: ['Devices', spare.serial, 'Fit to a vehicle', 'Pick a vehicle'],

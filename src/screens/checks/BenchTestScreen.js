@@ -1,4 +1,5 @@
 import { Button } from '../../components/Button';
+import { Radio } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -7,11 +8,14 @@ import { CheckSummary } from './CheckSummary';
 
 export function BenchTestScreen({ navigation, route }) {
   const { serial, result } = route.params;
+  const buttonProps = result.passed
+    ? { label: 'Done' }
+    : { label: 'Back to live signals', icon: Radio };
   return (
     <Screen
       title="Bench test"
       hasDarkHeader
-      footer={<Button label="Done" onPress={navigation.goBack} />}
+      footer={<Button {...buttonProps} onPress={navigation.goBack} />}
     >
       <ScrollContent>
         <CheckSummary name="Bench test" result={result} subject={<Serial serial={serial} />} />
