@@ -35,6 +35,7 @@ function VehicleEditor({ vehicle, navigation }) {
   const [error, setError] = useState(null);
 
   async function saveChanges(values) {
+    setError(null);
     const fields = parseVehicleFormValues(values);
     const payload = getChangedFields(original, fields);
     if (Object.keys(payload).length > 0) {
