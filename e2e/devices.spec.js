@@ -116,21 +116,45 @@ test('"Needs attention" opens the silent devices', async ({ app }) => {
   await expect(app.getControl(device.serial)).toBeVisible();
 });
 
-test('a device in service returns to stock from Device Live', async ({ app }) => {
-  const device = buildDevice();
-  const vehicles = [buildVehicle({ deviceSerial: device.serial, serviceReason: 'No GPS fix' })];
-  const dealer = await createDealer({
-    devices: [device],
-    customers: [buildCustomer({ vehicles })],
+test.describe('Device Live for a device in service', () => {
+  let dealer;
+  let device;
+
+  test.beforeEach(async ({ app }) => {
+    device = buildDevice();
+    const vehicles = [buildVehicle({ deviceSerial: device.serial, serviceReason: 'No GPS fix' })];
+    dealer = await createDealer({
+      devices: [device],
+      customers: [buildCustomer({ vehicles })],
+    });
+    await app.signIn(dealer.installer);
+    await app.tapControls('1 device in service', device.serial);
   });
-  await app.signIn(dealer.installer);
-  await app.tapControls('1 device in service', device.serial);
 
-  await app.tapControls('Return to stock', 'Confirm return');
+  test('shows its ticket without scrolling', async ({ app }) => {
+    await expect(app.getControl('Ignition')).toBeVisible();
 
-  await expect
-    .poll(() => dealer.fetchRecord(`/devices/${device.serial}`))
-    .toMatchObject({ status: 'unassigned' });
+    await expect(app.getText('No GPS fix')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('returns it to stock', async ({ app }) => {
+    await app.tapControls('Return to stock', 'Confirm return');
+
+    await expect
+      .poll(() => dealer.fetchRecord(`/devices/${device.serial}`))
+      .toMatchObject({ status: 'unassigned' });
+  });
+});
+
+test('an empty vehicle picker leads to Add Vehicle', async ({ app }) => {
+  const device = buildDevice();
+  await app.signIn((await createDealer({ devices: [device] })).installer);
+  await app.tapControls('Devices', device.serial, 'Fit to a vehicle', 'Pick a vehicle');
+  await expect(app.getText('No vehicle to pick')).toBeVisible();
+
+  await app.tapControls('Add a vehicle');
+
+  await expect(app.getText('Step 1 of 4')).toBeVisible();
 });
 
 test('an admin adds stock one box after another', async ({ app }) => {

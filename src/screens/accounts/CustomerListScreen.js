@@ -30,7 +30,7 @@ export function CustomerListScreen({
   const list = useRecordList(CUSTOMERS, { search });
   const items = list.items?.filter(({ id }) => id !== excludedId);
   const createAction = { label: 'New customer', icon: UserPlus, onPress: onCreate };
-  const hasNoCustomers = items?.length === 0 && !search;
+  const hasNoCustomers = items?.length === 0 && !search && !text;
 
   function selectCustomer(customer) {
     return requiresActive && !customer.active
@@ -42,10 +42,14 @@ export function CustomerListScreen({
     <Screen
       {...screenProps}
       headerContent={
-        <>
-          {headerContent}
-          <SearchField value={text} onChangeText={setText} placeholder="Search name or mobile" />
-        </>
+        hasNoCustomers ? (
+          headerContent
+        ) : (
+          <>
+            {headerContent}
+            <SearchField value={text} onChangeText={setText} placeholder="Search name or mobile" />
+          </>
+        )
       }
     >
       <PagedList

@@ -49,6 +49,7 @@ export function DeviceLiveScreen({ route }) {
     >
       {isFocused && <KeepAwake />}
       <ScrollContent>
+        {device.ticket && <TicketCard ticket={device.ticket} />}
         {snapshot && <SignalBoard device={device} snapshot={snapshot} isLive={isLive} />}
         {!snapshot && status === 'connecting' && <Skeleton rowCount={4} />}
         {!snapshot && status === 'disconnected' && (
@@ -60,7 +61,6 @@ export function DeviceLiveScreen({ route }) {
           />
         )}
         {device.mapping && <InstallationCard mapping={device.mapping} />}
-        {device.ticket && <TicketCard ticket={device.ticket} />}
       </ScrollContent>
     </Screen>
   );

@@ -15,6 +15,9 @@ export function VehiclePickerScreen({ navigation, route }) {
   const { device } = route.params;
   const { text, setText, search } = useSearchText();
   const list = useRecordList(VEHICLES, { search });
+  const items = list.items?.filter(({ id }) => id !== device.mapping?.vehicleId);
+  const hasNoVehicles = items?.length === 0 && !search && !text;
+  const addAction = { label: 'Add a vehicle', icon: Plus, onPress: addVehicle };
 
   function pickVehicle({ id, registration, make, model, isLocal }) {
     if (isLocal) {
@@ -37,11 +40,13 @@ export function VehiclePickerScreen({ navigation, route }) {
     <Screen
       title="Pick a vehicle"
       headerContent={
-        <SearchField value={text} onChangeText={setText} placeholder="Search registration" />
+        !hasNoVehicles && (
+          <SearchField value={text} onChangeText={setText} placeholder="Search registration" />
+        )
       }
     >
       <PagedList
-        list={{ ...list, items: list.items?.filter(({ id }) => id !== device.mapping?.vehicleId) }}
+        list={{ ...list, items }}
         search={search}
         renderItem={(vehicle) => (
           <VehicleListItem vehicle={vehicle} onPress={() => pickVehicle(vehicle)} />
@@ -51,10 +56,11 @@ export function VehiclePickerScreen({ navigation, route }) {
             icon={Truck}
             title="No vehicle to pick"
             message="Add the vehicle that this device is going into."
+            action={addAction}
           />
         }
       />
-      <FloatingButton label="Add a vehicle" icon={Plus} onPress={addVehicle} />
+      {!hasNoVehicles && <FloatingButton {...addAction} />}
     </Screen>
   );
 }
