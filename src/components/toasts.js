@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { FIXED_COLORS, RADIUS, SHADOWS, SPACING } from '../constants/theme';
+import { useColors } from '../hooks/useColors';
 import { AppText } from './AppText';
 import { CircleAlert, CircleCheck } from './icons';
 
@@ -53,8 +54,9 @@ export function ToastHost() {
 }
 
 function ToastView({ icon: Icon, color, message }) {
+  const colors = useColors();
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, { backgroundColor: colors.toast }]}>
       <Icon size={20} color={color} />
       <AppText variant="strong" color={FIXED_COLORS.white} style={styles.message}>
         {message}
@@ -76,7 +78,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: FIXED_COLORS.trackOnDark,
     borderRadius: RADIUS.card,
-    backgroundColor: FIXED_COLORS.ink,
     boxShadow: SHADOWS.raised,
     pointerEvents: 'none',
   },
