@@ -6,10 +6,17 @@ import { FakeSocket } from './support/FakeSocket';
 import { advanceSeconds, DEVICE, pressText, renderApp, suspendApp } from './support/renderApp';
 
 const MINUTE_MS = 60_000;
+const FINAL_STEP = {
+  status: 'pass',
+  title: 'Every signal is good',
+  detail: 'Run the check to finish.',
+};
+const WAKE_STEP = { status: 'fail', title: 'The tracker is probably asleep' };
 
 let phone;
+let server;
 
-function sendSnapshot({ volts = '12.4', serverNow = Date.now() } = {}) {
+function sendSnapshot({ volts = '12.4', serverNow = Date.now(), isSilent = false } = {}) {
   const time = new Date(serverNow).toISOString();
   const buildSignal = (kind, value) => ({
     key: kind,
@@ -27,23 +34,20 @@ function sendSnapshot({ volts = '12.4', serverNow = Date.now() } = {}) {
       serverTime: time,
       receivedAt: time,
       signals: [
+        { ...buildSignal('connection'), status: isSilent ? 'fail' : 'pass' },
         buildSignal('main_power', volts),
         buildSignal('gsm', '18'),
         buildSignal('ignition', 'Off'),
       ],
       findings: [],
-      nextStep: {
-        status: 'pass',
-        title: 'Every signal is good',
-        detail: 'Run the check to finish.',
-      },
+      nextStep: isSilent ? WAKE_STEP : FINAL_STEP,
     }),
   );
 }
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 9, 10, 36) });
-  ({ phone } = await renderApp());
+  ({ phone, server } = await renderApp());
   await pressText('Devices', DEVICE.model);
 });
 
@@ -114,6 +118,23 @@ describe('offline', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
+
+test.each([
+  ['unassigned', true, WAKE_STEP.title],
+  ['in_service', true, 'Not reporting'],
+  ['retired', true, 'Not reporting'],
+  ['in_service', false, FINAL_STEP.title],
+])(
+  'with status %s and isSilent %s, the banner reads "%s"',
+  async (status, isSilent, expectedTitle) => {
+    server.reads[`/devices/${DEVICE.serial}`] = { ...DEVICE, status };
+    await suspendApp(1);
+
+    sendSnapshot({ isSilent });
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  },
+);
 
 test('a snapshot renders only the tiles that changed', () => {
   sendSnapshot();

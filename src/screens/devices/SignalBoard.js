@@ -25,10 +25,20 @@ export function SignalBoard({ device, snapshot, isLive }) {
   const nextStepSignal = findSignal(nextStep.signalKey);
   const openSignal = findSignal(openSignalKey);
   const isFinished = nextStep.status === 'pass' && device.mapping?.installCheckPassed;
+  // The advice for a silent device assumes that it is wired into a vehicle.
+  const isSilenceExpected =
+    ['in_service', 'retired'].includes(device.status) && findSignal('connection').status !== 'pass';
 
   return (
     <>
-      {isLive && (
+      {isLive && isSilenceExpected && (
+        <Notice
+          tone="neutral"
+          title="Not reporting"
+          message="It isn't in a vehicle. Power it up to see live signals."
+        />
+      )}
+      {isLive && !isSilenceExpected && (
         <Notice
           tone={SIGNAL_STATUS_STYLES[nextStep.status].tone}
           icon={nextStepSignal && getSignalIcon(nextStepSignal)}
