@@ -35,6 +35,9 @@ export function parseMobile(text, regionCode) {
 }
 
 export function validateMobile(text, regionCode) {
+  if (!text.trim()) {
+    return "Enter the customer's mobile number";
+  }
   return parseMobile(text, regionCode)
     ? undefined
     : 'Check the number, or start it with + and the country code';

@@ -6,6 +6,7 @@ import {
   parseMobile,
   validateEmail,
   validateExpiry,
+  validateMobile,
   validateNewPassword,
   validateRegistration,
   validateYear,
@@ -30,6 +31,10 @@ test.each([
   ['12345', 'IN', null],
 ])('mobile "%s" in region %s is stored as %s', (text, regionCode, expected) => {
   expect(parseMobile(text, regionCode)).toBe(expected);
+});
+
+test('an empty mobile is asked for, not called wrong', () => {
+  expect(validateMobile(' ', 'IN')).toBe("Enter the customer's mobile number");
 });
 
 test.each([
