@@ -14,6 +14,14 @@ import (
 	"trackwright/internal/devkit/simulator"
 )
 
+const backdateSQL = `
+WITH ticket AS (
+    UPDATE service_tickets SET opened_at = opened_at - make_interval(days => $2) WHERE device_id = $4
+)
+UPDATE mappings
+SET started_at = started_at - make_interval(days => $1), ended_at = ended_at - make_interval(days => $2)
+WHERE id = $3`
+
 func (s Seeder) createCustomer(ctx context.Context, client apiclient.Client, spec Customer) error {
 	spec.ID = uuid.New()
 	if _, err := apiclient.Call[any](client, http.MethodPost, "/customers", spec.NewCustomer); err != nil {
@@ -69,8 +77,7 @@ func (s Seeder) fitDevice(ctx context.Context, client apiclient.Client, spec Veh
 		}
 	}
 	return s.DB.WithSystemTx(ctx, func(tx *database.Tx) error {
-		_, err := tx.SQL.Exec(ctx, "UPDATE mappings SET started_at = started_at - make_interval(days => $1) WHERE id = $2",
-			spec.FittedDaysAgo, mapping.ID)
+		_, err := tx.SQL.Exec(ctx, backdateSQL, spec.FittedDaysAgo, spec.SentDaysAgo, mapping.ID, device.ID)
 		return err
 	})
 }

@@ -50,8 +50,9 @@ type Vehicle struct {
 	DeviceSerial  string `json:"deviceSerial"`
 	FittedDaysAgo int    `json:"fittedDaysAgo"`
 	IsChecked     bool   `json:"isChecked"`
-	// ServiceReason, if set, sends the fitted device for service.
+	// ServiceReason, if set, sends the fitted device for service, and SentDaysAgo backdates that.
 	ServiceReason string `json:"serviceReason"`
+	SentDaysAgo   int    `json:"sentDaysAgo"`
 }
 
 // Document describes a document, whose file is drawn.
