@@ -8,7 +8,7 @@ let dealer;
 let vehicle;
 let vehiclePath;
 
-const fetchVehicle = () => dealer.fetchRecord(vehiclePath);
+const fetchStoredVehicle = () => dealer.fetchRecord(vehiclePath);
 
 async function editVehicle(app, fields) {
   await app.tapControls('Edit vehicle');
@@ -46,7 +46,7 @@ test("an edit whose response is lost does not undo a colleague's later edit", as
   await returnHome(app);
   await expect(app.getControl('0 to sync')).toBeVisible();
 
-  expect(await fetchVehicle()).toMatchObject({ make: 'Eicher', year: 2019 });
+  expect(await fetchStoredVehicle()).toMatchObject({ make: 'Eicher', year: 2019 });
 });
 
 test('an edit outlasts its session, and is sent after the next sign-in', async ({ app }) => {
@@ -61,7 +61,7 @@ test('an edit outlasts its session, and is sent after the next sign-in', async (
 
   await app.submitCredentials(dealer.installer);
 
-  await expect.poll(fetchVehicle).toMatchObject({ year: 2021 });
+  await expect.poll(fetchStoredVehicle).toMatchObject({ year: 2021 });
 });
 
 test("correcting a refused edit keeps that edit's other fields", async ({ app }) => {
@@ -79,7 +79,7 @@ test("correcting a refused edit keeps that edit's other fields", async ({ app })
 
   await editVehicle(app, { Registration: 'KA05MN7789' });
 
-  await expect.poll(fetchVehicle).toMatchObject({ registration: 'KA05MN7789', year: 2021 });
+  await expect.poll(fetchStoredVehicle).toMatchObject({ registration: 'KA05MN7789', year: 2021 });
 });
 
 test('a document of a vehicle that a colleague deleted fails with the cause', async ({ app }) => {

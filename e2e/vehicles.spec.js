@@ -4,7 +4,7 @@ const { expect, PDF_FILE, test } = require('./support/test');
 let dealer;
 let vehiclePath;
 
-const fetchVehicle = () => dealer.fetchRecord(vehiclePath);
+const fetchStoredVehicle = () => dealer.fetchRecord(vehiclePath);
 
 function listReminders(page) {
   return page.evaluate(() => JSON.parse(localStorage.getItem('preview.reminders')));
@@ -34,14 +34,14 @@ test('two installers edit different fields, and both edits stay', async ({ app }
   await dealer.sendRequest('PATCH', vehiclePath, { model: 'Intra' });
   await app.setOffline(false);
 
-  await expect.poll(fetchVehicle).toMatchObject({ year: 2021, model: 'Intra' });
+  await expect.poll(fetchStoredVehicle).toMatchObject({ year: 2021, model: 'Intra' });
 });
 
 test('a vehicle is transferred to another customer', async ({ app }) => {
   await app.tapControls('More actions', 'Transfer to another customer', 'Metro Cabs');
   await app.confirmDialog('Transfer');
 
-  await expect.poll(fetchVehicle).toMatchObject({ customerName: 'Metro Cabs' });
+  await expect.poll(fetchStoredVehicle).toMatchObject({ customerName: 'Metro Cabs' });
 });
 
 test('a vehicle is transferred to a new customer', async ({ app }) => {
@@ -50,7 +50,7 @@ test('a vehicle is transferred to a new customer', async ({ app }) => {
   await app.tapControls('Save customer');
   await app.confirmDialog('Transfer');
 
-  await expect.poll(fetchVehicle).toMatchObject({ customerName: 'Hilltop Dairy' });
+  await expect.poll(fetchStoredVehicle).toMatchObject({ customerName: 'Hilltop Dairy' });
 });
 
 test("a transfer does not offer the vehicle's present customer", async ({ app }) => {
@@ -71,7 +71,7 @@ test('a photographed document is added', async ({ app }) => {
   await app.tapControls('Add a document', 'Fitness', 'Use camera', 'Take photo', 'Save document');
 
   await expect
-    .poll(fetchVehicle)
+    .poll(fetchStoredVehicle)
     .toMatchObject({ documents: [{ kind: 'insurance' }, { kind: 'fitness', mime: 'image/jpeg' }] });
 });
 
@@ -82,7 +82,7 @@ test('a document is replaced', async ({ app }) => {
   await app.tapControls('Save document');
 
   await expect
-    .poll(fetchVehicle)
+    .poll(fetchStoredVehicle)
     .toMatchObject({ documents: [{ mime: 'application/pdf', expiresOn: '2031-03-31' }] });
 });
 
@@ -96,7 +96,7 @@ test('a document is deleted', async ({ app }) => {
   await app.tapControls('Insurance', 'More actions', 'Delete document');
   await app.confirmDialog('Delete');
 
-  await expect.poll(fetchVehicle).toMatchObject({ documents: [] });
+  await expect.poll(fetchStoredVehicle).toMatchObject({ documents: [] });
 });
 
 test('a new expiry date moves the reminders', async ({ app, page }) => {

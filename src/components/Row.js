@@ -33,7 +33,7 @@ export function Row({
     trailing
   );
 
-  const renderContent = (isBusy) => (
+  const renderRowParts = (isBusy) => (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
@@ -53,11 +53,11 @@ export function Row({
 
   return onPress ? (
     <Touchable {...props} onPress={onPress} style={styles.row}>
-      {renderContent}
+      {renderRowParts}
     </Touchable>
   ) : (
     <View {...props} style={styles.row}>
-      {renderContent(false)}
+      {renderRowParts(false)}
     </View>
   );
 }

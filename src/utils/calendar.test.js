@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 
 import { getExpiryWarning } from './expiry';
 import { buildReminders } from './reminders';
-import { formatDate, formatDay, getLocalDate } from './time';
+import { formatCalendarDate, formatDay, getLocalDate } from './time';
 
 function buildRenewalDay(expiresOn, { documentCount = 1, vehicleId = 'tanker' } = {}) {
   return {
@@ -38,7 +38,7 @@ describe.each([
   });
 
   test('an expiry date is shown as it was stored', () => {
-    expect(formatDate('2027-01-09')).toBe('9 Jan 2027');
+    expect(formatCalendarDate('2027-01-09')).toBe('9 Jan 2027');
   });
 
   test('a minute before local midnight is yesterday', () => {

@@ -1,5 +1,5 @@
 import { joinDetails } from './text';
-import { formatDate, formatDateRange } from './time';
+import { formatCalendarDate, formatDateRange } from './time';
 
 const END_REASON_PHRASES = {
   moved: 'moved',
@@ -11,5 +11,5 @@ const END_REASON_PHRASES = {
 export function describeMappingPeriod({ startedAt, endedAt, endReason }) {
   return endedAt
     ? joinDetails(formatDateRange(startedAt, endedAt), END_REASON_PHRASES[endReason])
-    : `Fitted since ${formatDate(startedAt)}`;
+    : `Fitted since ${formatCalendarDate(startedAt)}`;
 }

@@ -11,7 +11,7 @@ export function getTimeZone() {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-export function formatDate(time) {
+export function formatCalendarDate(time) {
   return dayjs(time).format(DATE_FORMAT);
 }
 
@@ -24,7 +24,7 @@ export function formatDay(time, now = Date.now()) {
   if (dayjs(time).isSame(now, 'day')) {
     return 'Today';
   }
-  return dayjs(time).add(1, 'day').isSame(now, 'day') ? 'Yesterday' : formatDate(time);
+  return dayjs(time).add(1, 'day').isSame(now, 'day') ? 'Yesterday' : formatCalendarDate(time);
 }
 
 export function formatDayAndClock(time, now = Date.now()) {
@@ -35,15 +35,15 @@ export function formatDayAndClock(time, now = Date.now()) {
 export function formatRecentTime(time, now = Date.now()) {
   return dayjs(time).isSame(now, 'day')
     ? formatClock(time)
-    : `${formatClock(time)}, ${formatDate(time)}`;
+    : `${formatClock(time)}, ${formatCalendarDate(time)}`;
 }
 
 export function formatDateRange(start, end) {
   if (dayjs(start).isSame(end, 'day')) {
-    return formatDate(end);
+    return formatCalendarDate(end);
   }
   const startFormat = dayjs(start).isSame(end, 'year') ? 'D MMM' : DATE_FORMAT;
-  return `${dayjs(start).format(startFormat)} – ${formatDate(end)}`;
+  return `${dayjs(start).format(startFormat)} – ${formatCalendarDate(end)}`;
 }
 
 export function formatAge(time, now) {

@@ -12,7 +12,7 @@ import {
   User,
   Users,
 } from '../../components/icons';
-import { formatDate } from '../../utils/time';
+import { formatCalendarDate } from '../../utils/time';
 import { useInstallers } from '../team/useInstallers';
 
 /** Returns the viewer's last `dayCount` days, up to and including `lastDay`. */
@@ -69,7 +69,7 @@ export function ActivityFilters({ installer, period, onInstallerChange, onPeriod
         <DateDialog
           title="Pick a day"
           value={null}
-          onPick={(date) => onPeriodChange(buildPeriod(formatDate(date), date))}
+          onPick={(date) => onPeriodChange(buildPeriod(formatCalendarDate(date), date))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { CircleCheck, ClipboardCheck } from '../../components/icons';
 import { Row } from '../../components/Row';
-import { formatDate } from '../../utils/time';
+import { formatCalendarDate } from '../../utils/time';
 
 /** Whether the device's install has ever passed, which its live signals do not show. */
 export function InstallationCard({ mapping }) {
@@ -15,7 +15,7 @@ export function InstallationCard({ mapping }) {
     <Card>
       <Row
         {...verdict}
-        title={`Installed ${formatDate(mapping.startedAt)}`}
+        title={`Installed ${formatCalendarDate(mapping.startedAt)}`}
         onPress={() => navigation.navigate('Installation', { mappingId: mapping.id })}
       />
     </Card>

@@ -10,7 +10,7 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { DOCUMENT_KIND_LABELS } from '../../constants/labels';
 import { usePendingActions } from '../../context/workspace';
 import { applyDocumentActions } from '../../sync/pendingRecords';
-import { formatDate } from '../../utils/time';
+import { formatCalendarDate } from '../../utils/time';
 
 export function DocumentList({ vehicle }) {
   const navigation = useNavigation();
@@ -39,7 +39,7 @@ export function DocumentList({ vehicle }) {
             key={document.id}
             leading={<Thumbnail attachment={document} />}
             title={DOCUMENT_KIND_LABELS[document.kind]}
-            subtitle={document.expiresOn ? formatDate(document.expiresOn) : 'No expiry'}
+            subtitle={document.expiresOn ? formatCalendarDate(document.expiresOn) : 'No expiry'}
             badge={<DocumentBadge document={document} />}
             minTextWidth={90}
             onPress={() => navigation.navigate('Document', { vehicleId, documentId: document.id })}

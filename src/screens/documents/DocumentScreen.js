@@ -16,7 +16,7 @@ import { usePendingActions, useWorkspace } from '../../context/workspace';
 import { useRecord } from '../../hooks/useRecords';
 import { VEHICLES } from '../../queries/resources';
 import { applyDocumentActions } from '../../sync/pendingRecords';
-import { formatDate } from '../../utils/time';
+import { formatCalendarDate } from '../../utils/time';
 import { requiresExpiry } from '../../utils/validation';
 import { DocumentViewer } from './DocumentViewer';
 import { nameDocument } from './nameDocument';
@@ -93,7 +93,7 @@ export function DocumentScreen({ navigation, route }) {
       headerContent={
         <VehicleCaption
           registration={registration}
-          text={expiresOn ? `Until ${formatDate(expiresOn)}` : 'No expiry'}
+          text={expiresOn ? `Until ${formatCalendarDate(expiresOn)}` : 'No expiry'}
           badge={<DocumentBadge document={document} />}
         />
       }

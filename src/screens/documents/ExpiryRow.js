@@ -5,7 +5,7 @@ import { DateDialog } from '../../components/DateDialog';
 import { CalendarClock } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { useColors } from '../../hooks/useColors';
-import { formatDate } from '../../utils/time';
+import { formatCalendarDate } from '../../utils/time';
 import { requiresExpiry, validateExpiry } from '../../utils/validation';
 
 export function ExpiryRow({ kind, expiresOn, showsErrors, onChange }) {
@@ -19,7 +19,7 @@ export function ExpiryRow({ kind, expiresOn, showsErrors, onChange }) {
       <Row
         icon={CalendarClock}
         tone={error ? 'error' : 'neutral'}
-        title={expiresOn ? `Expires ${formatDate(expiresOn)}` : 'Set expiry date'}
+        title={expiresOn ? `Expires ${formatCalendarDate(expiresOn)}` : 'Set expiry date'}
         subtitle={
           !expiresOn && (
             <AppText variant="caption" color={error ? colors.error : undefined}>

@@ -12,7 +12,7 @@ import { useWorkspace } from '../../context/workspace';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useReminderPermission } from '../../hooks/useReminders';
 import { joinDetails } from '../../utils/text';
-import { formatDate, getLocalDate } from '../../utils/time';
+import { formatCalendarDate, getLocalDate } from '../../utils/time';
 
 export function RenewalsScreen({ navigation }) {
   const { links } = useAdapters();
@@ -43,7 +43,7 @@ export function RenewalsScreen({ navigation }) {
             <PlateRow
               icon={DOCUMENT_KIND_ICONS[kind]}
               registration={registration}
-              subtitle={`${joinDetails(DOCUMENT_KIND_LABELS[kind], formatDate(expiresOn))}\n${customerName}`}
+              subtitle={`${joinDetails(DOCUMENT_KIND_LABELS[kind], formatCalendarDate(expiresOn))}\n${customerName}`}
               badge={<ExpiryBadge expiresOn={expiresOn} />}
               onPress={() => navigation.navigate('VehicleDetail', { vehicleId })}
             />

@@ -2,11 +2,13 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Check, Clock, Wrench } from '../../components/icons';
 import { Row } from '../../components/Row';
-import { formatDate, formatDateRange } from '../../utils/time';
+import { formatCalendarDate, formatDateRange } from '../../utils/time';
 
 export function TicketCard({ ticket }) {
   const { reason, openedAt, closedAt, fromRegistration, installerName } = ticket;
-  const period = closedAt ? formatDateRange(openedAt, closedAt) : `Since ${formatDate(openedAt)}`;
+  const period = closedAt
+    ? formatDateRange(openedAt, closedAt)
+    : `Since ${formatCalendarDate(openedAt)}`;
   return (
     <Card>
       <Row

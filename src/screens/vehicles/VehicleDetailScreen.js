@@ -16,7 +16,7 @@ import { useWorkspace } from '../../context/workspace';
 import { useRecord } from '../../hooks/useRecords';
 import { VEHICLES } from '../../queries/resources';
 import { describeMappingPeriod } from '../../utils/mappings';
-import { formatDate } from '../../utils/time';
+import { formatCalendarDate } from '../../utils/time';
 import { DocumentList } from '../documents/DocumentList';
 import { FitDeviceButton } from './FitDeviceButton';
 import { VehicleMenu } from './VehicleMenu';
@@ -81,7 +81,7 @@ export function VehicleDetailScreen({ navigation, route }) {
             { label: 'Type', value: VEHICLE_TYPE_LABELS[vehicle.type] },
             { label: 'Chassis no.', value: vehicle.chassisNo },
             { label: 'Engine no.', value: vehicle.engineNo },
-            { label: 'Added', value: vehicle.createdAt && formatDate(vehicle.createdAt) },
+            { label: 'Added', value: vehicle.createdAt && formatCalendarDate(vehicle.createdAt) },
           ]}
         />
       </ScrollContent>
