@@ -101,6 +101,7 @@ describe('after the app was killed during a sign-out', () => {
     await app.advanceSeconds(5);
     app.phone.secureItems.clear();
     await app.restartApp();
+    await app.advanceSeconds(0);
   });
 
   test('the pending actions are all that stays in storage', () => {

@@ -71,7 +71,7 @@ export function createAppServices({ apiUrl, adapters }) {
       ]);
       // The app may have been killed during a sign-out, or the keystore may have lost the session.
       if (!sessionStore.getState().session) {
-        await clearCaches(adapters).catch(reportError);
+        clearCaches(adapters).catch(reportError);
       }
       sessionStore.subscribe(({ session }, previous) => {
         if (getOwnerKey(session) !== getOwnerKey(previous.session)) {
