@@ -37,7 +37,8 @@ func startSMTPServer(t *testing.T, mode tlsMode, smtpURL string) (*Sender, <-cha
 		_, isEncrypted := connection.TLSConnectionState()
 		return &smtpSession{delivery: delivery{isEncrypted: isEncrypted}, deliveries: deliveries}, nil
 	}))
-	server.AllowInsecureAuth, server.ErrorLog = true, log.New(t.Output(), "", 0)
+	// Close does not wait for a connection's goroutine, which can log after the test has ended.
+	server.AllowInsecureAuth, server.ErrorLog = true, log.New(io.Discard, "", 0)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	certificateSource := httptest.NewTLSServer(nil)
